@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+export const examTagSchema = z.enum(['zk', 'gk', 'cet4', 'cet6', 'ky', 'ielts', 'toefl', 'gre']);
+export type ExamTag = z.infer<typeof examTagSchema>;
+
+export const senseSchema = z.object({
+  /** "n.", "v.", "adj.", "phr." and so on; empty when the source gives none. */
+  pos: z.string(),
+  zh: z.string(),
+});
+export type Sense = z.infer<typeof senseSchema>;
+
+export const dictionaryEntrySchema = z.object({
+  headword: z.string(),
+  /** IPA without slashes; empty when none is known. */
+  phonetic: z.string(),
+  /** The everyday senses on one line. */
+  gloss: z.string(),
+  senses: z.array(senseSchema),
+  tags: z.array(examTagSchema),
+  forms: z.array(z.string()),
+  /** See `levelKnowsBand`. */
+  band: z.int(),
+});
+export type DictionaryEntry = z.infer<typeof dictionaryEntrySchema>;
+
+/** Entries by the lemmas and phrases that tokens name. */
+export const glossarySchema = z.record(z.string(), dictionaryEntrySchema);
+export type Glossary = z.infer<typeof glossarySchema>;
