@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_LOOK_UP_WORDS } from '../text/limits';
 
 export const examTagSchema = z.enum(['zk', 'gk', 'cet4', 'cet6', 'ky', 'ielts', 'toefl', 'gre']);
 export type ExamTag = z.infer<typeof examTagSchema>;
@@ -27,3 +28,11 @@ export type DictionaryEntry = z.infer<typeof dictionaryEntrySchema>;
 /** Entries by the lemmas and phrases that tokens name. */
 export const glossarySchema = z.record(z.string(), dictionaryEntrySchema);
 export type Glossary = z.infer<typeof glossarySchema>;
+
+export const lookUpRequestSchema = z.object({ words: z.array(z.string().max(2000)).max(MAX_LOOK_UP_WORDS) });
+
+/** One item for each word asked, in the same order. */
+export const lookUpResponseSchema = z.object({
+  items: z.array(z.object({ word: z.string(), entry: dictionaryEntrySchema.nullable() })),
+});
+export type LookUpResponse = z.infer<typeof lookUpResponseSchema>;

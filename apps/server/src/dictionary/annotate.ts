@@ -1,0 +1,53 @@
+import { tokenize, wordKey } from '@english-podcast/core/text/tokens';
+import type { Token } from '@english-podcast/core/wire/subtitles';
+import { capitalsMarkNames, isName } from './names';
+import { findPhrases } from './phrases';
+import { type Reading, readingsOf } from './readings';
+import { chooseSense } from './senses';
+import { findRecord } from './store';
+import { chooseReadings } from './tagger';
+
+const FIGURE: Reading = { lemma: '', wordClass: 'number', weight: 0 };
+const PAUSE = /[,.;:!?()[\]—–…]|\s-/;
+const SENTENCE_START = /[.:!?"“‘'\n>\]—–…♪-]/;
+const TITLE = /^(mr|mrs|ms|dr|prof|st)$/i;
+
+function wordsOf(text: string) {
+  return tokenize(text).map((token, index, all) => {
+    const previous = all[index - 1];
+    const gap = previous ? text.slice(previous.start + previous.text.length, token.start) : '.';
+    const followsTitle = previous !== undefined && TITLE.test(previous.text);
+    const key = wordKey(token.text);
+    return {
+      token,
+      key,
+      readings: token.isWord ? readingsOf(key) : [FIGURE],
+      followsPause: !followsTitle && PAUSE.test(gap),
+      opensSentence: !followsTitle && SENTENCE_START.test(gap),
+    };
+  });
+}
+
+/** One token for each result of `tokenize`, with the lemma, sense and phrase that this line gives it. */
+export function annotate(textEn: string, textZh?: string): Token[] {
+  const words = wordsOf(textEn);
+  const readings = chooseReadings(words);
+  const tagged = words.map((word, index) => ({ ...word, reading: readings[index] ?? FIGURE }));
+  const trustCapitals = capitalsMarkNames(words.map(({ token }) => token.text));
+
+  const tokens = tagged.map(({ token: { text, start, isWord }, key, reading, opensSentence }): Token => {
+    if (!isWord) return { text, start, lemma: null };
+    if (findRecord(key)?.isName) return { text, start, lemma: key, isName: true };
+    const { lemma, pos } = reading;
+    const token: Token = { text, start, lemma };
+    const sense = chooseSense(findRecord(lemma)?.senses ?? [], pos, textZh);
+    if (sense > 0) token.sense = sense;
+    if (isName(text, lemma, trustCapitals && !opensSentence)) token.isName = true;
+    return token;
+  });
+
+  for (const { phrase, members } of findPhrases(tagged)) {
+    for (const token of members.flatMap((index) => tokens[index] ?? [])) token.phrase = phrase;
+  }
+  return tokens;
+}

@@ -1,0 +1,27 @@
+import { findRecord } from './store';
+
+const CAPITALISED = /^\p{Lu}/u;
+const ALWAYS_CAPITALISED = new Set(
+  'i mr mrs ms dr god internet earth mom mum dad ok okay january february march april may june july august september october november december'.split(
+    ' ',
+  ),
+);
+
+/** In a title or a shouted line, capitals say nothing about names. */
+export function capitalsMarkNames(words: string[]): boolean {
+  const longer = words.filter((word) => word.length > 3);
+  return words.length < 4 || longer.length < 3
+    ? words.some((word) => /\p{Ll}/u.test(word))
+    : longer.some((word) => !CAPITALISED.test(word));
+}
+
+/** `capitalCounts` is false where the word would be capitalised anyway, as at the start of a sentence. */
+export function isName(text: string, lemma: string, capitalCounts: boolean): boolean {
+  if (ALWAYS_CAPITALISED.has(lemma)) return false;
+  const record = findRecord(lemma);
+  if (record?.isName) return true;
+  if (!CAPITALISED.test(text)) return false;
+  if (!record) return capitalCounts || !lemma.includes('-');
+  const isVocabularyWithCapital = record.headword !== record.key || !/\p{Ll}/u.test(text);
+  return capitalCounts && !isVocabularyWithCapital;
+}

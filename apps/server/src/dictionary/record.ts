@@ -1,0 +1,85 @@
+import type { ExamTag, Sense } from '@english-podcast/core/wire/dictionary';
+
+export type Inflection = 'plural' | 'third' | 'past' | 'ing' | 'degree';
+
+export interface Base {
+  lemma: string;
+  inflection: Inflection;
+}
+
+export interface PhraseStart {
+  phrase: string;
+  isSeparable: boolean;
+}
+
+/** All that is stored under one spelling. A mere inflection has bases and no senses. */
+export interface WordRecord {
+  key: string;
+  headword: string;
+  phonetic: string;
+  senses: Sense[];
+  tags: ExamTag[];
+  forms: string[];
+  band: number;
+  /** Place among lemmas by frequency, the commonest first. */
+  rank: number;
+  /** Occurrences of this very spelling in 51 million words of subtitles. */
+  spokenCount: number;
+  /** Whether the spelling is a name even where no capital shows it. */
+  isName: boolean;
+  bases: Base[];
+  /** The phrases to look for in a line when this word starts them. */
+  phrases: PhraseStart[];
+}
+
+export const UNRANKED = 60_000;
+
+type Row = [
+  headword: string,
+  phonetic: string,
+  senses: [string, string][],
+  tags: ExamTag[],
+  forms: string[],
+  band: number,
+  rank: number,
+  spokenCount: number,
+  isName: number,
+  bases: [string, Inflection][],
+  phrases: [string, number][],
+];
+
+export function encodeRecord(record: WordRecord): string {
+  const row: Row = [
+    record.headword === record.key ? '' : record.headword,
+    record.phonetic,
+    record.senses.map(({ pos, zh }) => [pos, zh]),
+    record.tags,
+    record.forms,
+    record.band,
+    record.rank,
+    record.spokenCount,
+    Number(record.isName),
+    record.bases.map(({ lemma, inflection }) => [lemma, inflection]),
+    record.phrases.map(({ phrase, isSeparable }) => [phrase, Number(isSeparable)]),
+  ];
+  return JSON.stringify(row);
+}
+
+export function decodeRecord(key: string, text: string): WordRecord {
+  const row = JSON.parse(text) as Row;
+  const [headword, phonetic, senses, tags, forms, band, rank, spokenCount, isName, bases, phrases] = row;
+  return {
+    key,
+    headword: headword || key,
+    phonetic,
+    senses: senses.map(([pos, zh]) => ({ pos, zh })),
+    tags,
+    forms,
+    band,
+    rank,
+    spokenCount,
+    isName: isName === 1,
+    bases: bases.map(([lemma, inflection]) => ({ lemma, inflection })),
+    phrases: phrases.map(([phrase, separable]) => ({ phrase, isSeparable: separable === 1 })),
+  };
+}

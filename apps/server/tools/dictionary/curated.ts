@@ -1,0 +1,87 @@
+import { existsSync, readFileSync } from 'node:fs';
+import { wordKey } from '@english-podcast/core/text/tokens';
+import type { Sense } from '@english-podcast/core/wire/dictionary';
+import { packagePath } from '../../src/paths';
+import { type Draft, type Drafts, emptyDraft } from './drafts';
+import { phoneticOf } from './phonetics';
+import { splitPos } from './senses';
+import { SPOKEN } from './spoken';
+
+interface CuratedRow {
+  headword: string;
+  senses: Sense[];
+  isSeparable: boolean;
+}
+
+/** The corpora behind ECDICT's ranks predate the newer words and rank no phrases. */
+const CURATED_WORD_RANK = 7000;
+const PHRASAL_VERB_RANK = 2500;
+const IDIOM_RANK = 4500;
+
+function readLayer(name: string): CuratedRow[] {
+  const file = `content/dictionary/${name}.tsv`;
+  if (!existsSync(packagePath(file))) return [];
+  return readFileSync(packagePath(file), 'utf8')
+    .split(/\r?\n/)
+    .flatMap((line, index) => {
+      if (!line.trim() || line.startsWith('#')) return [];
+      const [headword, senses, flag] = line.split('\t').map((cell) => cell.trim());
+      if (!headword || !senses)
+        throw new Error(`${file}, line ${index + 1}: expected a headword, a tab and its senses.`);
+      return {
+        headword,
+        senses: senses.split('|').map((sense) => splitPos(sense.trim())),
+        isSeparable: flag === 'sep',
+      };
+    });
+}
+
+function draftFor(drafts: Drafts, key: string): Draft {
+  const draft = drafts.get(key) ?? emptyDraft(key);
+  drafts.set(key, draft);
+  return draft;
+}
+
+function withoutRepeats(senses: Sense[]): Sense[] {
+  const seen = new Set<string>();
+  return senses.flatMap(({ pos, zh }) => {
+    const terms = zh.split('；').filter((term) => !seen.has(pos + term));
+    for (const term of terms) seen.add(pos + term);
+    return terms.length > 0 ? [{ pos, zh: terms.join('；') }] : [];
+  });
+}
+
+function curatedRank(draft: Draft): number {
+  const words = draft.key.split(' ');
+  if (words.length > 1) return words.length === 2 ? PHRASAL_VERB_RANK : IDIOM_RANK;
+  const isUnknownToCorpora = draft.rank > 20_000;
+  return isUnknownToCorpora
+    ? Math.min(SPOKEN.get(draft.key)?.rank ?? Infinity, CURATED_WORD_RANK)
+    : draft.rank;
+}
+
+function apply(drafts: Drafts, row: CuratedRow, keepsEcdictSenses: boolean): void {
+  const draft = draftFor(drafts, wordKey(row.headword));
+  const isOrdinaryWord = draft.rank < 20_000 && !draft.isName;
+  const ecdictSenses = keepsEcdictSenses && isOrdinaryWord ? draft.senses : [];
+  draft.senses = withoutRepeats(
+    draft.isCurated ? [...draft.senses, ...row.senses] : [...row.senses, ...ecdictSenses],
+  );
+  const keepsCapitals =
+    draft.isCurated || /^[A-Z]+$/.test(draft.headword) || SPOKEN.get(draft.key)?.isUsuallyCapitalised;
+  if (row.headword !== draft.key || !keepsCapitals) draft.headword = row.headword;
+  draft.phonetic ||= phoneticOf(draft.key, '');
+  draft.rank = curatedRank(draft);
+  draft.isName = false;
+
+  const [first = '', second] = draft.key.split(' ');
+  if (second && !draft.isCurated)
+    draftFor(drafts, first).phrases.push({ phrase: draft.key, isSeparable: row.isSeparable });
+  draft.isCurated = true;
+}
+
+/** Everyday senses and phrases replace ECDICT's; present-day senses join them. */
+export function applyCuratedLayer(drafts: Drafts): void {
+  for (const row of [...readLayer('everyday'), ...readLayer('phrases')]) apply(drafts, row, false);
+  for (const row of readLayer('modern')) apply(drafts, row, true);
+}

@@ -1,0 +1,14 @@
+import { writeRecords } from '../../src/dictionary/store';
+import { assignBands } from './bands';
+import { applyCuratedLayer } from './curated';
+import { readDrafts } from './drafts';
+import { linkInflections } from './inflections';
+
+const drafts = await readDrafts();
+applyCuratedLayer(drafts);
+linkInflections(drafts);
+assignBands(drafts);
+writeRecords(drafts.values());
+
+const entries = [...drafts.values()].filter(({ senses }) => senses.length > 0).length;
+console.log(`Built the dictionary: ${entries} entries, ${drafts.size - entries} inflected forms.`);

@@ -1,0 +1,2 @@
+/** How many words one `POST /dictionary/lookup` takes. */
+export const MAX_LOOK_UP_WORDS = 1000;
