@@ -1,0 +1,49 @@
+import { digestOf } from '@english-podcast/core/activity/reconcile';
+import { beforeAll, expect, test } from 'vitest';
+import { startTestServer } from '../support/server';
+
+let server;
+beforeAll(async () => (server = await startTestServer()) && server.stop);
+
+const sync = (learner, changes, held = changes) =>
+  learner.post('/activity/sync', { changes, digest: digestOf(held) });
+const progress = (positionMs, agoMs) => ({
+  contentId: 'talk',
+  contentType: 'video',
+  positionMs,
+  updatedAt: new Date(Date.now() - agoMs).toISOString(),
+});
+
+test('a device that holds everything is sent nothing, and an empty one is sent it all', async () => {
+  const learner = await server.signIn();
+  const records = [
+    { key: 'active:2027-01-05', value: true, stamp: 1 },
+    { key: 'episode:talk', value: '2027-01-05', stamp: 2 },
+    { key: 'setting:reminderTime', value: '07:30', stamp: 3 },
+  ];
+  expect((await sync(learner, records)).body).toEqual({});
+  const second = await server.signIn({ email: learner.email });
+  expect(second.user.reminderTime).toBe('07:30');
+  expect((await sync(second, [])).body.records).toEqual(expect.arrayContaining(records));
+  expect((await sync(await server.signIn(), [])).body).toEqual({});
+});
+
+test('P1: the latest position wins, not the last to arrive or the furthest', async () => {
+  const learner = await server.signIn();
+  await learner.put('/progress', progress(480_000, 5000));
+  expect((await learner.put('/progress', progress(60_000, 9000))).body.positionMs).toBe(480_000);
+  expect((await learner.put('/progress', progress(30_000, 1000))).body.positionMs).toBe(30_000);
+});
+
+test('a stamp from the future counts as now', async () => {
+  const learner = await server.signIn();
+  const { body } = await learner.put('/progress', progress(1000, -3_600_000));
+  expect(Date.parse(body.updatedAt)).toBeLessThanOrEqual(Date.now());
+});
+
+test('a value that does not fit its key is refused by name', async () => {
+  const { status, body } = await sync(await server.signIn(), [
+    { key: 'setting:level', value: 'x', stamp: 1 },
+  ]);
+  expect([status, body.error.message]).toEqual([400, 'changes.0.value: does not fit its key']);
+});
