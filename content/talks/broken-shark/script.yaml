@@ -36,6 +36,8 @@ scenes:
       title: "Three ways to hide a monster"
       steps:
         - { icon: "videocam", label: "Its view" }
+        - { icon: "boat", label: "Barrels" }
+        - { icon: "musical-notes", label: "Two notes" }
     lines:
       - { voice: guest, en: "He put the camera underwater, so we look up at the swimmers through the shark's eyes.", zh: "他把摄影机放到水下，让我们透过鲨鱼的眼睛仰望游泳的人。" }
       - { voice: guest, en: "He showed yellow barrels racing across the surface, dragged by something we can't see.", zh: "他拍黄色的浮桶在海面上飞驰，拖着它们的东西我们却看不见。" }
@@ -45,6 +47,7 @@ scenes:
       title: "Which is scarier?"
       sides:
         - { icon: "eye", label: "What you see", note: "a rubber fish" }
+        - { icon: "eye-off", label: "What you imagine", note: "your worst fear" }
     lines:
       - { voice: host, en: "But why would that be scarier than the real thing?", zh: "可这为什么会比直接看到更吓人？" }
       - { voice: guest, en: "Because the audience fills in the gap, and everyone imagines whatever frightens them most.", zh: "因为观众会自己填补空白，每个人想到的都是自己最怕的东西。" }

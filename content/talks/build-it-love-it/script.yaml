@@ -17,6 +17,7 @@ scenes:
       title: "Two groups, one box"
       sides:
         - { icon: "construct", label: "Group one", note: "builds the box" }
+        - { icon: "cube", label: "Group two", note: "only looks at it" }
     lines:
       - { voice: host, en: "It turns out that most people are like me.", zh: "原来，大多数人都和我一样。" }
       - { voice: host, en: "In one study, some people built a simple black box from a furniture store.", zh: "在一项研究中，一些人动手组装了家具店里一个普通的黑盒子。" }
@@ -42,6 +43,8 @@ scenes:
       title: "Your work adds love"
       steps:
         - { icon: "restaurant", label: "Cook it" }
+        - { icon: "color-palette", label: "Paint it" }
+        - { icon: "heart", label: "Love it" }
     lines:
       - { voice: host, en: "Many companies understand this very well.", zh: "很多公司深知这一点。" }
       - { voice: host, en: "They let you choose the colors of your shoes, or make your own toy bear.", zh: "它们让你自己选鞋子的颜色，或者亲手做一只玩具熊。" }

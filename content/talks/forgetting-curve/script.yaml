@@ -11,7 +11,7 @@ scenes:
     lines:
       - { voice: host, en: "You look up a new word on Monday, and by Friday it has completely disappeared.", zh: "周一刚查的生词，到周五就忘得一干二净。" }
       - { voice: host, en: "You probably blame your memory, but it is doing exactly what it should.", zh: "你大概会怪自己记性差，其实它只是在正常工作。" }
-  - picture: { layout: "hero", icon: "flask", headline: "One man, one experiment", note: "Hermann Ebbinghaus, 1885" }
+  - picture: { layout: "hero", icon: "flask", headline: "He tested himself", note: "Hermann Ebbinghaus, 1885" }
     lines:
       - { voice: host, en: "In the eighteen eighties, a German psychologist named Hermann Ebbinghaus set out to measure forgetting.", zh: "十九世纪八十年代，德国心理学家赫尔曼·艾宾浩斯着手测量遗忘。" }
       - { voice: host, en: "He carried out the experiment on himself, memorizing long lists of meaningless syllables.", zh: "他拿自己做实验，背下一长串一长串毫无意义的音节。" }
@@ -36,6 +36,7 @@ scenes:
       title: "Which one lasts?"
       sides:
         - { icon: "book", label: "Rereading", note: "feels easy" }
+        - { icon: "bulb", label: "Recalling", note: "works better" }
     lines:
       - { voice: host, en: "Here is the surprising part: the struggle actually helps.", zh: "出人意料的是：费劲本身就有用。" }
       - { voice: host, en: "Reading your notes again feels comfortable, because everything looks familiar.", zh: "重读笔记让人很安心，因为一切看着都眼熟。" }
@@ -45,6 +46,8 @@ scenes:
       title: "Spread it out"
       steps:
         - { icon: "today", label: "Tomorrow" }
+        - { icon: "calendar-number", label: "Next week" }
+        - { icon: "calendar", label: "Next month" }
     lines:
       - { voice: host, en: "So instead of repeating a word twenty times tonight, spread your practice out.", zh: "所以，与其今晚把一个词念上二十遍，不如把练习分散开。" }
       - { voice: host, en: "Come back to it tomorrow, then next week, then next month.", zh: "明天看一次，下周看一次，下个月再看一次。" }

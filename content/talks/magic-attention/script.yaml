@@ -17,6 +17,8 @@ scenes:
       title: "The vanishing ball"
       steps:
         - { icon: "tennisball", label: "Throw" }
+        - { icon: "tennisball", label: "Throw again" }
+        - { icon: "help", label: "Only pretend" }
     lines:
       - { voice: host, en: "Consider a deceptively simple illusion, in which a performer tosses a ball into the air a couple of times.", zh: "来看一个貌似简单的魔术：表演者把一个球向空中抛上两次。" }
       - { voice: host, en: "On the final throw, he merely mimes the gesture, keeping the ball concealed in his palm.", zh: "最后一次，他只是做了个抛的动作，球其实藏在掌心。" }
@@ -34,6 +36,7 @@ scenes:
       title: "Follow his gaze"
       sides:
         - { icon: "arrow-up", label: "He looks up", note: "strong illusion" }
+        - { icon: "hand-left", label: "At his hand", note: "weak illusion" }
     lines:
       - { voice: host, en: "Intriguingly, the effect depends heavily on where the performer himself is looking.", zh: "耐人寻味的是，效果在很大程度上取决于表演者自己看向哪里。" }
       - { voice: host, en: "When his gaze follows the imaginary ball, the illusion flourishes; when he stares at his hand, it tends to fall apart.", zh: "他的目光追随那个不存在的球时，错觉就很强烈；他盯着自己的手时，错觉往往就破灭了。" }

@@ -16,6 +16,7 @@ scenes:
       title: "On the planes that return"
       sides:
         - { icon: "airplane", label: "Wings and body", note: "many holes" }
+        - { icon: "cog", label: "Engines", note: "few holes" }
     lines:
       - { voice: host, en: "Sensibly, you examine the planes that come back, and you count the bullet holes.", zh: "你很明智地检查了返航的飞机，数了数弹孔。" }
       - { voice: host, en: "Suppose there are plenty in the wings and the body, but hardly any in the engines.", zh: "假设机翼和机身上有很多，发动机上却几乎没有。" }
@@ -31,6 +32,8 @@ scenes:
       title: "Why the engines look safe"
       steps:
         - { icon: "flame", label: "Engine hit" }
+        - { icon: "trending-down", label: "Plane lost" }
+        - { icon: "eye-off", label: "Never counted" }
     lines:
       - { voice: host, en: "If bullets land more or less at random, then engines must get hit too.", zh: "如果子弹的落点大致是随机的，那发动机肯定也会中弹。" }
       - { voice: host, en: "You don't see those holes, because those planes never made it home.", zh: "你看不到那些弹孔，是因为那些飞机根本没能飞回来。" }
@@ -45,6 +48,7 @@ scenes:
       title: "They all left college"
       sides:
         - { icon: "trophy", label: "A few got rich", note: "on every cover" }
+        - { icon: "people", label: "Many did not", note: "never interviewed" }
     lines:
       - { voice: host, en: "We hear about a billionaire who dropped out of college, and we take it as advice.", zh: "我们听说某个亿万富翁大学辍学，就把这当成了成功经验。" }
       - { voice: host, en: "But nobody interviews the thousands who took the same risk and ended up in debt.", zh: "可是成千上万冒了同样的险、最后负债累累的人，却没人去采访。" }

@@ -22,6 +22,8 @@ scenes:
       title: "How a sound is made"
       steps:
         - { icon: "eye", label: "Watch" }
+        - { icon: "footsteps", label: "Move" }
+        - { icon: "mic", label: "Record" }
     lines:
       - { voice: host, en: "This person watches the movie on a big screen.", zh: "这个人会盯着大银幕看电影。" }
       - { voice: host, en: "When the actor walks, she walks too.", zh: "演员走，她也跟着走。" }
@@ -31,6 +33,7 @@ scenes:
       title: "A walk in winter"
       sides:
         - { icon: "snow", label: "You see", note: "deep snow" }
+        - { icon: "bag", label: "You hear", note: "corn starch" }
     lines:
       - { voice: host, en: "But she has no snow in her room, so what can she do?", zh: "可她的房间里没有雪，怎么办呢？" }
       - { voice: host, en: "She presses a bag of corn starch, a soft white powder for cooking.", zh: "她会按压一袋玉米淀粉，就是做菜用的那种细细的白色粉末。" }
@@ -40,11 +43,12 @@ scenes:
       title: "A big fight"
       sides:
         - { icon: "body", label: "You see", note: "a broken bone" }
+        - { icon: "nutrition", label: "You hear", note: "a vegetable" }
     lines:
       - { voice: host, en: "Do you need a bird? Shake a pair of gloves.", zh: "想要鸟飞的声音？抖一抖手套就行。" }
       - { voice: host, en: "Do you need a horse? Use two halves of a coconut.", zh: "想要马蹄声？用两半椰子壳。" }
       - { voice: host, en: "And for a broken bone, just break a fresh vegetable.", zh: "至于骨折的声音，掰断一根新鲜蔬菜就可以了。" }
-  - picture: { layout: "hero", icon: "ear", headline: "Your eyes lead your ears", note: "You hear what you expect" }
+  - picture: { layout: "hero", icon: "ear", headline: "Eyes lead, ears follow", note: "You hear what you expect" }
     lines:
       - { voice: host, en: "Why don't we notice?", zh: "我们为什么察觉不到呢？" }
       - { voice: host, en: "Because we see the picture and hear the sound at the same time.", zh: "因为画面和声音是同时出现的。" }

@@ -38,6 +38,8 @@ scenes:
       title: "What one arm can do"
       steps:
         - { icon: "hand-left", label: "Touch" }
+        - { icon: "restaurant", label: "Taste" }
+        - { icon: "fish", label: "Catch" }
     lines:
       - { voice: host, en: "Wait, do you mean that the arms can think?", zh: "等等，你是说腕足会思考？" }
       - { voice: guest, en: "In a simple way, yes. Each arm can do a lot on its own.", zh: "简单地说，是的。每条腕足自己就能做很多事。" }

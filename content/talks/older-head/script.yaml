@@ -16,6 +16,7 @@ scenes:
       title: "Gravity slows time"
       sides:
         - { icon: "arrow-down", label: "Lower down", note: "clocks run slower" }
+        - { icon: "arrow-up", label: "Higher up", note: "clocks run faster" }
     lines:
       - { voice: host, en: "Intuition insists that time flows uniformly, indifferent to whatever happens within it.", zh: "直觉坚称时间均匀流逝，对其中发生的一切无动于衷。" }
       - { voice: host, en: "Einstein overturned that assumption, predicting that the closer you are to a massive object, the more slowly time elapses.", zh: "爱因斯坦推翻了这个假设，他预言：离大质量物体越近，时间流逝得越慢。" }

@@ -17,6 +17,8 @@ scenes:
       title: "Each fold doubles it"
       steps:
         - { icon: "document", label: "2 layers" }
+        - { icon: "copy", label: "4 layers" }
+        - { icon: "layers", label: "8 layers" }
     lines:
       - { voice: host, en: "Fold it in half, and you have two layers.", zh: "对折一次，就有两层。" }
       - { voice: host, en: "Fold it again, and you have four, and then eight.", zh: "再折一次是四层，然后是八层。" }
@@ -31,6 +33,8 @@ scenes:
       title: "It grows fast"
       steps:
         - { icon: "person", label: "14 folds" }
+        - { icon: "business", label: "20 folds" }
+        - { icon: "rocket", label: "30 folds" }
     lines:
       - { voice: host, en: "After fourteen folds, the paper is as tall as a person.", zh: "折十四次，纸就有一个人那么高。" }
       - { voice: host, en: "After twenty, it is as tall as a building with thirty floors.", zh: "折二十次，就有三十层楼那么高。" }

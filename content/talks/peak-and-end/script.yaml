@@ -33,6 +33,8 @@ scenes:
       title: "What memory keeps"
       steps:
         - { icon: "flame", label: "The peak" }
+        - { icon: "flag", label: "The end" }
+        - { icon: "film", label: "The story" }
     lines:
       - { voice: host, en: "Memory, it turns out, is less a diligent accountant than a ruthless film editor.", zh: "原来，记忆与其说是勤勉的会计，不如说是无情的剪辑师。" }
       - { voice: host, en: "It preserves the most intense moment and the closing scene, while largely disregarding duration.", zh: "它保留最强烈的一刻和最后一幕，至于持续了多久，则基本不予理会。" }
@@ -42,6 +44,7 @@ scenes:
       title: "You have two selves"
       sides:
         - { icon: "pulse", label: "Experiencing", note: "lives each moment" }
+        - { icon: "images", label: "Remembering", note: "makes the choices" }
     lines:
       - { voice: host, en: "Kahneman concluded that each of us effectively harbors two selves, whose interests frequently diverge.", zh: "卡尼曼由此认为，我们每个人身上其实住着两个自我，而它们的利益常常不一致。" }
       - { voice: host, en: "The experiencing self lives through every second, but has no say in what happens next.", zh: "“体验自我”亲历每一秒，却对接下来的事毫无发言权。" }

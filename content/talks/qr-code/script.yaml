@@ -30,6 +30,7 @@ scenes:
       title: "A spare clue"
       sides:
         - { icon: "water", label: "You receive", note: "3 + ? = 8" }
+        - { icon: "bulb", label: "You work out", note: "3 + 5 = 8" }
     lines:
       - { voice: guest, en: "Now some sauce lands on the five.", zh: "现在，一滴酱汁盖住了“五”。" }
       - { voice: host, en: "I still have the three and the eight, so I can work it out.", zh: "我还有三和八，所以能算出来。" }
@@ -46,7 +47,7 @@ scenes:
       - { voice: host, en: "Is that why people can put a little picture in the middle?", zh: "所以大家才能在中间放个小头像？" }
       - { voice: guest, en: "Yes, your phone simply treats that picture as damage, and repairs it.", zh: "对，手机只是把那张图当成了污损，然后把它修复。" }
       - { voice: host, en: "So to my phone, my face is just another drop of sauce.", zh: "这么说，在手机看来，我的脸不过是又一滴酱汁。" }
-  - picture: { layout: "quote", text: "Expect mistakes. Leave room to recover." }
+  - picture: { layout: "quote", text: "Leave room for mistakes." }
     lines:
       - { voice: guest, en: "I'm afraid so, but there's a useful lesson in that.", zh: "恐怕是的，不过这里面有个有用的道理。" }
       - { voice: guest, en: "Reliable systems don't assume that everything will go well.", zh: "可靠的系统不会假定一切顺利。" }

@@ -24,6 +24,8 @@ scenes:
       title: "Mixing a secret"
       steps:
         - { icon: "color-fill", label: "Add yours" }
+        - { icon: "swap-horizontal", label: "Swap" }
+        - { icon: "key", label: "Add it again" }
     lines:
       - { voice: guest, en: "Each of us privately picks a second shade, blends it with the yellow, and sends the mixture over.", zh: "我们各自私下再挑一种颜色，和黄色调在一起，把混合物寄给对方。" }
       - { voice: guest, en: "Now you stir your secret shade into my mixture, while I stir mine into yours.", zh: "现在你把你的秘密颜色搅进我的混合物，我把我的搅进你的。" }
@@ -33,6 +35,7 @@ scenes:
       title: "A one-way street"
       sides:
         - { icon: "color-palette", label: "Mixing", note: "takes seconds" }
+        - { icon: "lock-closed", label: "Unmixing", note: "nearly impossible" }
     lines:
       - { voice: guest, en: "Precisely, whereas an eavesdropper has only the two mixtures, and combining those yields too much yellow.", zh: "正是。而窃听者手里只有那两份混合物，把它们倒在一起，黄色就多了。" }
       - { voice: guest, en: "To replicate our brown, she would have to extract a secret shade, and unmixing paint is prohibitively difficult.", zh: "要复制我们的棕色，她就得分离出一种秘密颜色，而把颜料分开难如登天。" }

@@ -16,6 +16,8 @@ scenes:
       title: "Plank by plank"
       steps:
         - { icon: "boat", label: "All old" }
+        - { icon: "hammer", label: "Repairs" }
+        - { icon: "sparkles", label: "All new" }
     lines:
       - { voice: guest, en: "Whenever a plank decayed, they took it out and substituted sound timber.", zh: "每当有木板朽坏，他们就把它拆下来，换上结实的木料。" }
       - { voice: guest, en: "Suppose that eventually not a single original splinter remains; is it still the same vessel?", zh: "假设到最后连一根原来的木刺都不剩了，它还是同一艘船吗？" }
@@ -25,6 +27,7 @@ scenes:
       title: "Which is the real ship?"
       sides:
         - { icon: "boat", label: "Repaired", note: "same history" }
+        - { icon: "construct", label: "Reassembled", note: "same wood" }
     lines:
       - { voice: guest, en: "Then Thomas Hobbes has an ingenious trap for you.", zh: "那托马斯·霍布斯给你准备了一个巧妙的陷阱。" }
       - { voice: guest, en: "Imagine that someone hoarded every discarded plank, and painstakingly put them all back together.", zh: "想象有人把每块废弃的木板都囤了起来，再费尽心思把它们拼回原样。" }

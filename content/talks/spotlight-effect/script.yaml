@@ -21,6 +21,8 @@ scenes:
       title: "The T-shirt study"
       steps:
         - { icon: "shirt", label: "Put it on" }
+        - { icon: "walk", label: "Walk in" }
+        - { icon: "help", label: "Guess" }
     lines:
       - { voice: guest, en: "Some students had to put on a shirt with a big picture of a singer.", zh: "一些学生得穿上一件印着歌手大头像的衣服。" }
       - { voice: guest, en: "They did not think this singer was cool at all.", zh: "他们觉得这位歌手一点儿也不酷。" }
@@ -47,11 +49,12 @@ scenes:
       title: "Two people on a bus"
       sides:
         - { icon: "person", label: "You think", note: "My shirt!" }
+        - { icon: "people", label: "They think", note: "My hair!" }
     lines:
       - { voice: guest, en: "Try this: what was the man next to you wearing today?", zh: "试试看：今天你旁边那个男人穿的是什么？" }
       - { voice: host, en: "I have no idea. I was thinking about my shirt!", zh: "完全不知道。我光想着自己的衬衫了！" }
       - { voice: guest, en: "Right, and maybe he was worried about his hair.", zh: "对呀，说不定他正在担心自己的发型呢。" }
-  - picture: { layout: "quote", text: "Speak up. People forget small mistakes." }
+  - picture: { layout: "quote", text: "People forget your small mistakes." }
     lines:
       - { voice: host, en: "Is it the same when I speak a new language?", zh: "我说外语的时候也是这样吗？" }
       - { voice: guest, en: "Often, yes. You remember your mistake for a week.", zh: "常常是的。你犯的错，自己能记一个星期。" }

@@ -35,6 +35,8 @@ scenes:
       title: "One box, never opened"
       steps:
         - { icon: "bus", label: "Road" }
+        - { icon: "boat", label: "Sea" }
+        - { icon: "train", label: "Rail" }
     lines:
       - { voice: host, en: "But the real breakthrough was even more boring than the box: it was an agreement about sizes.", zh: "但真正的突破比箱子还要乏味：那是一份关于尺寸的协议。" }
       - { voice: host, en: "Once everyone followed the same standard, any container could fit ships, trains, and trucks around the world.", zh: "一旦大家遵循同一个标准，任何集装箱都能装上世界各地的轮船、火车和卡车。" }
@@ -43,6 +45,7 @@ scenes:
       title: "Winners and losers"
       sides:
         - { icon: "trending-down", label: "Old docks", note: "jobs disappeared" }
+        - { icon: "trending-up", label: "New ports", note: "cities boomed" }
     lines:
       - { voice: host, en: "Not everyone benefited, as old docks shut down and thousands of workers lost their jobs.", zh: "并非人人都受益，老码头纷纷关闭，成千上万的工人丢了工作。" }
       - { voice: host, en: "Meanwhile, factories could be set up almost anywhere, and places like Shenzhen took off.", zh: "与此同时，工厂几乎可以建在任何地方，深圳这样的城市由此腾飞。" }

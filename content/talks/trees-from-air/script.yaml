@@ -17,6 +17,8 @@ scenes:
       title: "A five-year experiment"
       steps:
         - { icon: "scale", label: "Weigh" }
+        - { icon: "water", label: "Water" }
+        - { icon: "scale", label: "Weigh again" }
     lines:
       - { voice: host, en: "About four hundred years ago, a Flemish scientist named van Helmont set out to find the answer.", zh: "大约四百年前，一位名叫范·海尔蒙特的佛兰德科学家着手寻找答案。" }
       - { voice: host, en: "He weighed a young willow, planted it in a pot of carefully weighed soil, and gave it nothing but water.", zh: "他称了一棵小柳树，把它种进一盆仔细称过的土里，除了水什么都不给。" }
@@ -25,6 +27,7 @@ scenes:
       title: "After five years"
       sides:
         - { icon: "leaf", label: "The tree", note: "gained 74 kg" }
+        - { icon: "earth", label: "The soil", note: "lost 57 g" }
     lines:
       - { voice: host, en: "Five years later, the tree had put on about seventy-four kilograms.", zh: "五年后，这棵树重了大约七十四公斤。" }
       - { voice: host, en: "The soil had lost less than sixty grams, roughly the weight of an egg.", zh: "土却只少了不到六十克，差不多是一个鸡蛋的重量。" }
@@ -34,6 +37,8 @@ scenes:
       title: "The recipe for wood"
       steps:
         - { icon: "cloud", label: "Air" }
+        - { icon: "sunny", label: "Sunlight" }
+        - { icon: "leaf", label: "Sugar" }
     lines:
       - { voice: host, en: "The missing ingredient was floating invisibly in front of his face.", zh: "他漏掉的那种原料，就无影无形地飘在他眼前。" }
       - { voice: host, en: "Leaves take in carbon dioxide through tiny openings, and use sunlight to combine it with water.", zh: "叶子通过细小的气孔吸入二氧化碳，再借助阳光让它与水结合。" }

@@ -13,7 +13,7 @@ scenes:
       - { voice: host, en: "A second later, she is looking at it.", zh: "一秒钟后，她就看到了。" }
       - { voice: host, en: "How did it get there?", zh: "照片是怎么过去的？" }
       - { voice: host, en: "Many people point to the sky, but the answer is under the sea.", zh: "很多人会指指天上，可答案在海底。" }
-  - picture: { layout: "number", icon: "earth", figure: "Over 95%", note: "of data between continents goes by cable" }
+  - picture: { layout: "number", icon: "earth", figure: "Over 95%", note: "of ocean-crossing data uses cables" }
     lines:
       - { voice: host, en: "Almost everything we send across the ocean goes through long cables.", zh: "我们发往大洋对岸的东西，几乎都要经过长长的光缆。" }
       - { voice: host, en: "There are hundreds of them, lying in the cold and the dark.", zh: "这样的光缆有好几百条，躺在又冷又黑的海底。" }
@@ -28,6 +28,8 @@ scenes:
       title: "Your photo's trip"
       steps:
         - { icon: "image", label: "Photo" }
+        - { icon: "flash", label: "Light" }
+        - { icon: "phone-portrait", label: "Photo again" }
     lines:
       - { voice: host, en: "Your photo turns into light, and the light runs through the glass.", zh: "你的照片变成光，光在玻璃里飞奔。" }
       - { voice: host, en: "It can cross an ocean in less time than it takes to close your eyes.", zh: "还不到一眨眼的工夫，它就能穿过大洋。" }
@@ -37,6 +39,7 @@ scenes:
       title: "What breaks the cables?"
       sides:
         - { icon: "fish", label: "Sharks", note: "almost never" }
+        - { icon: "boat", label: "Boats", note: "most of the time" }
     lines:
       - { voice: host, en: "Of course, sometimes a cable breaks.", zh: "当然，光缆有时也会断。" }
       - { voice: host, en: "People like to say that sharks do it, but that almost never happens.", zh: "人们爱说是鲨鱼咬的，但这种事几乎不会发生。" }
@@ -46,6 +49,8 @@ scenes:
       title: "How to fix the internet"
       steps:
         - { icon: "search", label: "Find it" }
+        - { icon: "arrow-up", label: "Pull it up" }
+        - { icon: "build", label: "Join it" }
     lines:
       - { voice: host, en: "Then a special ship goes out to find the broken place.", zh: "这时会有专门的船出海，去找断掉的地方。" }
       - { voice: host, en: "Workers pull up the cable, fix it, and put it back.", zh: "工人把光缆捞上来，修好，再放回去。" }

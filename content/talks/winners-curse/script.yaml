@@ -36,6 +36,7 @@ scenes:
       title: "More rivals, more risk"
       sides:
         - { icon: "person", label: "Beat 2 rivals", note: "perhaps lucky" }
+        - { icon: "people", label: "Beat 50 rivals", note: "probably wrong" }
     lines:
       - { voice: host, en: "So when the competition is fierce, shouldn't I bid more aggressively to stand a chance?", zh: "那竞争激烈的时候，我难道不该出价更狠一点才有机会吗？" }
       - { voice: guest, en: "That's the instinct, and it can be ruinous.", zh: "这是本能反应，却可能让你血本无归。" }
@@ -45,7 +46,9 @@ scenes:
       layout: steps
       title: "Before you bid"
       steps:
-        - { icon: "trophy", label: "Assume you win" }
+        - { icon: "trophy", label: "Picture a win" }
+        - { icon: "trending-down", label: "Guess lower" }
+        - { icon: "walk", label: "Walk away" }
     lines:
       - { voice: host, en: "Short of never bidding at all, how do I get around it?", zh: "除了干脆不出价，我还有什么办法避开它？" }
       - { voice: guest, en: "Assume in advance that yours is the highest estimate in the room, and revise it downwards accordingly.", zh: "事先就假定你的估价是全场最高的，再据此往下调。" }
