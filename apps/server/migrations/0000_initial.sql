@@ -38,6 +38,37 @@ CREATE TABLE "server_state" (
 	"value" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "vocab_books" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"version" bigint NOT NULL,
+	"entry_count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "vocab_checkpoints" (
+	"user_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"token" text NOT NULL,
+	CONSTRAINT "vocab_checkpoints_user_id_version_pk" PRIMARY KEY("user_id","version")
+);
+--> statement-breakpoint
+CREATE TABLE "vocab_entries" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"word" text NOT NULL,
+	"stage" smallint NOT NULL,
+	"due_at" timestamp with time zone NOT NULL,
+	"deleted" boolean NOT NULL,
+	"known" boolean NOT NULL,
+	"record" text NOT NULL,
+	"corrections" text,
+	CONSTRAINT "vocab_entries_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity_records" ADD CONSTRAINT "activity_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");
+ALTER TABLE "vocab_books" ADD CONSTRAINT "vocab_books_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vocab_checkpoints" ADD CONSTRAINT "vocab_checkpoints_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vocab_entries" ADD CONSTRAINT "vocab_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "vocab_entries_user_id_version_index" ON "vocab_entries" USING btree ("user_id","version");
