@@ -49,6 +49,10 @@ scenes:
       - { voice: host, en: "Many companies understand this very well.", zh: "很多公司深知这一点。" }
       - { voice: host, en: "They let you choose the colors of your shoes, or make your own toy bear.", zh: "它们让你自己选鞋子的颜色，或者亲手做一只玩具熊。" }
       - { voice: host, en: "At a hot pot restaurant, you cook your own dinner, and you are happy to pay.", zh: "在火锅店，晚饭是你自己煮的，你还付钱付得挺开心。" }
+  - picture: { layout: "hero", icon: "happy", headline: "Look, I did it!", note: "Finishing makes us proud" }
+    lines:
+      - { voice: host, en: "Why does work make us so happy?", zh: "为什么出了力反而这么开心？" }
+      - { voice: host, en: "When we make something, we feel proud, and we want to show it to our friends.", zh: "做成一样东西，我们会很自豪，还想拿给朋友看。" }
   - picture: { layout: "hero", icon: "checkmark-circle", headline: "You have to finish", note: "Half a box is not enough" }
     lines:
       - { voice: host, en: "There is just one rule: you have to finish the job.", zh: "只有一个条件：你得把它做完。" }

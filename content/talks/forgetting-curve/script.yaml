@@ -53,6 +53,10 @@ scenes:
       - { voice: host, en: "Come back to it tomorrow, then next week, then next month.", zh: "明天看一次，下周看一次，下个月再看一次。" }
       - { voice: host, en: "Cover the answer, and try to come up with it on your own.", zh: "遮住答案，试着自己想出来。" }
       - { voice: host, en: "If you get it wrong, don't give up; just check it and shorten the gap.", zh: "答错了也别放弃，核对一下，把间隔缩短就好。" }
+  - picture: { layout: "hero", icon: "moon", headline: "Then sleep on it", note: "Sleep strengthens memories" }
+    lines:
+      - { voice: host, en: "And don't stay up all night studying, because sleep helps new memories settle in.", zh: "还有，别熬通宵学习，因为睡眠能帮新的记忆扎下根。" }
+      - { voice: host, en: "Ten minutes every day will take you further than one exhausting weekend.", zh: "每天十分钟，比累死累活学一个周末更管用。" }
   - picture: { layout: "quote", text: "Forget a little. Then remember." }
     lines:
       - { voice: host, en: "Think of a memory as a path through tall grass.", zh: "不妨把记忆想成深草丛中的一条小路。" }

@@ -52,6 +52,10 @@ scenes:
     lines:
       - { voice: host, en: "We hear about a billionaire who dropped out of college, and we take it as advice.", zh: "我们听说某个亿万富翁大学辍学，就把这当成了成功经验。" }
       - { voice: host, en: "But nobody interviews the thousands who took the same risk and ended up in debt.", zh: "可是成千上万冒了同样的险、最后负债累累的人，却没人去采访。" }
+  - picture: { layout: "hero", icon: "star", headline: "Five stars?", note: "Ask the people who left" }
+    lines:
+      - { voice: host, en: "Businesses fall into the same trap when they only survey their current customers.", zh: "企业只调查现有顾客时，也会掉进同样的陷阱。" }
+      - { voice: host, en: "The results look wonderful, because everyone who was unhappy has already walked away.", zh: "结果看起来好极了，因为不满意的人早就走了。" }
   - picture: { layout: "quote", text: "Who didn't come back?" }
     lines:
       - { voice: host, en: "So whenever someone shows you the secret of success, look at how the evidence was collected.", zh: "所以，每当有人向你展示成功的秘诀，先看看证据是怎么收集来的。" }

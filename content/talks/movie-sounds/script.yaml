@@ -43,11 +43,17 @@ scenes:
       title: "A big fight"
       sides:
         - { icon: "body", label: "You see", note: "a broken bone" }
-        - { icon: "nutrition", label: "You hear", note: "a vegetable" }
+        - { icon: "leaf", label: "You hear", note: "a vegetable" }
     lines:
       - { voice: host, en: "Do you need a bird? Shake a pair of gloves.", zh: "想要鸟飞的声音？抖一抖手套就行。" }
       - { voice: host, en: "Do you need a horse? Use two halves of a coconut.", zh: "想要马蹄声？用两半椰子壳。" }
       - { voice: host, en: "And for a broken bone, just break a fresh vegetable.", zh: "至于骨折的声音，掰断一根新鲜蔬菜就可以了。" }
+  - picture: { layout: "hero", icon: "footsteps", headline: "Every walk is different", note: "Happy, tired, or afraid" }
+    lines:
+      - { voice: host, en: "She also has many old shoes, and many kinds of floor.", zh: "她还有很多双旧鞋，和各种各样的地板。" }
+      - { voice: host, en: "A tired old man does not walk like a happy child.", zh: "疲惫的老人，走起路来和开心的孩子可不一样。" }
+      - { voice: host, en: "So she has to act, but only with her feet.", zh: "所以她也得演戏，只不过是用脚来演。" }
+      - { voice: host, en: "One short scene can take her many hours.", zh: "短短一场戏，可能就要花她好几个小时。" }
   - picture: { layout: "hero", icon: "ear", headline: "Eyes lead, ears follow", note: "You hear what you expect" }
     lines:
       - { voice: host, en: "Why don't we notice?", zh: "我们为什么察觉不到呢？" }

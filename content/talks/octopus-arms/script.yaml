@@ -45,6 +45,11 @@ scenes:
       - { voice: guest, en: "In a simple way, yes. Each arm can do a lot on its own.", zh: "简单地说，是的。每条腕足自己就能做很多事。" }
       - { voice: guest, en: "It can look for food under a rock, and it can taste what it touches.", zh: "它能到石头底下找吃的，还能尝出碰到的东西是什么味道。" }
       - { voice: host, en: "I am glad I can't taste everything I touch on the bus.", zh: "幸好我在公交车上摸到什么，不会尝到它的味道。" }
+  - picture: { layout: "hero", icon: "color-palette", headline: "Now you see it", note: "It changes color in a second" }
+    lines:
+      - { voice: host, en: "What does it do when a big fish wants to eat it?", zh: "要是有大鱼想吃它，它怎么办？" }
+      - { voice: guest, en: "It can change color in less than a second, and look just like a rock.", zh: "它不到一秒就能变色，看起来就像一块石头。" }
+      - { voice: guest, en: "If that does not work, it makes a dark cloud in the water and swims away.", zh: "要是这招不灵，它就在水里喷出一团黑雾，趁机游走。" }
   - picture: { layout: "hero", icon: "exit", headline: "Inky gets away", note: "New Zealand, 2016" }
     lines:
       - { voice: guest, en: "One octopus in New Zealand, called Inky, even got out of his tank at night.", zh: "新西兰有只叫“墨墨”的章鱼，甚至在夜里爬出了水箱。" }

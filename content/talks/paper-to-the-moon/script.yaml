@@ -55,6 +55,18 @@ scenes:
       - { voice: host, en: "And here is my favorite part.", zh: "接下来是我最喜欢的部分。" }
       - { voice: host, en: "After forty-one folds, you are only a little more than halfway there.", zh: "折到第四十一次，你才刚走了一半多一点。" }
       - { voice: host, en: "The last fold does as much as all the others together.", zh: "最后这一折，抵得上前面所有的加起来。" }
+  - picture:
+      layout: steps
+      title: "The same idea with rice"
+      steps:
+        - { icon: "ellipse", label: "One grain" }
+        - { icon: "apps", label: "Double it" }
+        - { icon: "earth", label: "Too much!" }
+    lines:
+      - { voice: host, en: "There is an old story about a king who made the same mistake.", zh: "有个古老的故事，讲一位国王也这样算错过。" }
+      - { voice: host, en: "A man asked him for one grain of rice, then two the next day, then four.", zh: "有人向他要一粒米，第二天要两粒，第三天要四粒。" }
+      - { voice: host, en: "The king laughed and said yes.", zh: "国王笑着答应了。" }
+      - { voice: host, en: "Two months later, there was not enough rice in the whole world.", zh: "两个月后，全世界的米都不够给了。" }
   - picture: { layout: "quote", text: "A slow start can hide a big finish." }
     lines:
       - { voice: host, en: "This surprises us, because we expect things to grow step by step.", zh: "我们会吃惊，是因为我们总以为事物是一步一步增长的。" }

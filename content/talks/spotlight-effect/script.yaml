@@ -39,6 +39,12 @@ scenes:
       - { voice: guest, en: "They said about half of the people.", zh: "他们说大概有一半。" }
       - { voice: guest, en: "But the real number was only about one in four.", zh: "可实际上只有大约四分之一。" }
       - { voice: host, en: "So they were wrong by a lot. Why?", zh: "那他们错得可不少。为什么呢？" }
+  - picture: { layout: "hero", icon: "shirt", headline: "Even your best shirt", note: "People miss that too" }
+    lines:
+      - { voice: host, en: "Wait, before you tell me, what if I wear something really nice?", zh: "等等，先别说。要是我穿得特别好看呢？" }
+      - { voice: guest, en: "They tried that too, with shirts that the students liked.", zh: "他们也试过，用的是学生们喜欢的衣服。" }
+      - { voice: guest, en: "Again, most people did not notice.", zh: "结果还是一样，大多数人都没注意到。" }
+      - { voice: host, en: "That is a little sad! So why do we get it wrong?", zh: "这可有点伤心！那我们为什么会猜错呢？" }
   - picture: { layout: "hero", icon: "flashlight", headline: "The spotlight effect", note: "We think all eyes are on us" }
     lines:
       - { voice: guest, en: "Because you are the star of your own movie.", zh: "因为你是自己那部电影的主角。" }

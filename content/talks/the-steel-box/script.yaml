@@ -50,6 +50,16 @@ scenes:
       - { voice: host, en: "Not everyone benefited, as old docks shut down and thousands of workers lost their jobs.", zh: "并非人人都受益，老码头纷纷关闭，成千上万的工人丢了工作。" }
       - { voice: host, en: "Meanwhile, factories could be set up almost anywhere, and places like Shenzhen took off.", zh: "与此同时，工厂几乎可以建在任何地方，深圳这样的城市由此腾飞。" }
       - { voice: host, en: "Today, the largest ships can carry more than twenty thousand standard containers.", zh: "如今，最大的货轮能装两万多个标准箱。" }
+  - picture:
+      layout: steps
+      title: "A well-traveled shirt"
+      steps:
+        - { icon: "leaf", label: "Cotton" }
+        - { icon: "cut", label: "Sewing" }
+        - { icon: "shirt", label: "Your shop" }
+    lines:
+      - { voice: host, en: "Shipping became so cheap that distance almost stopped mattering.", zh: "运费变得如此便宜，距离几乎不再是问题。" }
+      - { voice: host, en: "Your shirt may be grown in one country, sewn in another, and sold in a third.", zh: "你的衬衫可能在一个国家种棉花，在另一个国家缝制，再到第三个国家出售。" }
   - picture: { layout: "quote", text: "Fix the waiting, not the speed." }
     lines:
       - { voice: host, en: "McLean's insight was that the expensive part of a journey was the part where nothing moved.", zh: "麦克莱恩的高明之处在于看出：旅程中最费钱的，是什么都不动的那一段。" }

@@ -55,6 +55,11 @@ scenes:
       - { voice: host, en: "Then a special ship goes out to find the broken place.", zh: "这时会有专门的船出海，去找断掉的地方。" }
       - { voice: host, en: "Workers pull up the cable, fix it, and put it back.", zh: "工人把光缆捞上来，修好，再放回去。" }
       - { voice: host, en: "You usually don't notice, because your messages just take another road.", zh: "你通常察觉不到，因为你的消息换条路走就行了。" }
+  - picture: { layout: "number", icon: "mail", figure: "1858", note: "The first cable across the Atlantic" }
+    lines:
+      - { voice: host, en: "This idea is much older than the internet.", zh: "这个办法比互联网古老得多。" }
+      - { voice: host, en: "In eighteen fifty-eight, the Queen of England sent a short message to America by cable.", zh: "一八五八年，英国女王就通过海底电缆给美国发过一条简短的消息。" }
+      - { voice: host, en: "It took about sixteen hours, and people thought that was very fast.", zh: "发完花了大约十六个小时，而当时的人觉得这已经快极了。" }
   - picture: { layout: "quote", text: "The cloud is at the bottom of the sea." }
     lines:
       - { voice: host, en: "We often say that our photos are in the cloud.", zh: "我们常说照片存在“云”里。" }
