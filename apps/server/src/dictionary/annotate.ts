@@ -12,12 +12,19 @@ const PAUSE = /[,.;:!?()[\]—–…]|\s-/;
 const SENTENCE_START = /[.:!?"“‘'\n>\]—–…♪-]/;
 const TITLE = /^(mr|mrs|ms|dr|prof|st)$/i;
 
+/** "9 am" holds no verb, and "the US" no pronoun. */
+function keyInContext(text: string, followsFigure: boolean): string {
+  const key = wordKey(text);
+  if (followsFigure && (key === 'am' || key === 'pm')) return `${key[0]}.m.`;
+  return text === 'US' ? 'u.s.' : key;
+}
+
 function wordsOf(text: string) {
   return tokenize(text).map((token, index, all) => {
     const previous = all[index - 1];
     const gap = previous ? text.slice(previous.start + previous.text.length, token.start) : '.';
     const followsTitle = previous !== undefined && TITLE.test(previous.text);
-    const key = wordKey(token.text);
+    const key = keyInContext(token.text, previous?.isWord === false);
     return {
       token,
       key,

@@ -1,6 +1,6 @@
 import type { Glossary } from '@english-podcast/core/wire/dictionary';
 import type { Token } from '@english-podcast/core/wire/subtitles';
-import { entryOf } from './look-up';
+import { entryOf } from './lookUp';
 
 /** The entry of every lemma and phrase in a track, so that a tap needs no request. */
 export function glossaryFor(lines: readonly { tokens: readonly Token[] }[]): Glossary {

@@ -1,8 +1,12 @@
+import { HARDEST_BAND } from '@english-podcast/core/levels';
+import { entryOf } from './lookUp';
+import { UNRANKED } from './record';
 import { findRecord } from './store';
+import { FUNCTION_WORDS } from './wordClasses';
 
 const CAPITALISED = /^\p{Lu}/u;
 const ALWAYS_CAPITALISED = new Set(
-  'i mr mrs ms dr god internet earth mom mum dad ok okay january february march april may june july august september october november december'.split(
+  'i a.m. p.m. mr mrs ms dr god internet earth mom mum dad ok okay january february march april may june july august september october november december'.split(
     ' ',
   ),
 );
@@ -17,11 +21,14 @@ export function capitalsMarkNames(words: string[]): boolean {
 
 /** `capitalCounts` is false where the word would be capitalised anyway, as at the start of a sentence. */
 export function isName(text: string, lemma: string, capitalCounts: boolean): boolean {
-  if (ALWAYS_CAPITALISED.has(lemma)) return false;
+  if (ALWAYS_CAPITALISED.has(lemma) || FUNCTION_WORDS.has(lemma)) return false;
   const record = findRecord(lemma);
   if (record?.isName) return true;
   if (!CAPITALISED.test(text)) return false;
-  if (!record) return capitalCounts || !lemma.includes('-');
+  if (!record) return capitalCounts || !entryOf(lemma);
+
+  const isObscure = record.rank >= UNRANKED && record.band === HARDEST_BAND;
+  if (isObscure) return capitalCounts || record.headword !== record.key || record.spokenCount === 0;
   const isVocabularyWithCapital = record.headword !== record.key || !/\p{Ll}/u.test(text);
   return capitalCounts && !isVocabularyWithCapital;
 }

@@ -1,7 +1,7 @@
 import type { Reading } from './readings';
 import type { PhraseStart } from './record';
 import { findRecord } from './store';
-import type { WordClass } from './word-classes';
+import type { WordClass } from './wordClasses';
 
 export interface TaggedWord {
   key: string;

@@ -2,7 +2,7 @@ import { LRUCache } from 'lru-cache';
 import type { Base, WordRecord } from './record';
 import { baseByRule, splitContraction } from './spelling';
 import { findRecord } from './store';
-import { classOfPos, FUNCTION_WORDS, INFLECTIONS, type WordClass } from './word-classes';
+import { classOfPos, FUNCTION_WORDS, INFLECTIONS, type WordClass } from './wordClasses';
 
 /** One thing that a spelling can be: "saw" is the past of "see", a noun, or a verb of its own. */
 export interface Reading {
@@ -18,6 +18,10 @@ export interface Reading {
 
 const LATER_POS_SHARE = 0.3;
 const UNLISTED_POS_SHARE = 0.05;
+const PARTICIPLE_VERB_SHARE = 0.6;
+/** "Better" and "best" compare "good" more often than "well". */
+const GOOD_OVER_WELL = 0.7;
+
 const recent = new LRUCache<string, Reading[]>({ max: 12_000 });
 
 function partsOfSpeech(record: WordRecord): string[] {
@@ -34,17 +38,33 @@ function inflectedReading({ lemma, inflection }: Base): Reading[] {
   const base = findRecord(lemma);
   if (!base) return [];
   const { pos, wordClass, share } = INFLECTIONS[inflection];
-  const reading = { lemma, wordClass, pos, weight: Math.log(frequencyAs(base, pos) * share) };
-  return lemma === 'do' && inflection !== 'ing' ? [reading, { ...reading, wordClass: 'modal' }] : [reading];
+  // Only a verb ends in -ed or -ing, so meeting that form is itself evidence for the verb.
+  const floor = inflection === 'past' || inflection === 'ing' ? PARTICIPLE_VERB_SHARE / base.rank : 0;
+  const weight = Math.log(Math.max(frequencyAs(base, pos), floor) * share);
+  const reading = { lemma, wordClass, pos, weight };
+  if (lemma === 'do' && inflection !== 'ing') return [reading, { ...reading, wordClass: 'modal' }];
+  if (inflection !== 'degree') return [reading];
+  const adverb: Reading = {
+    lemma,
+    wordClass: 'adverb',
+    pos: 'adv.',
+    weight: Math.log(frequencyAs(base, 'adv.') * share),
+  };
+  if (lemma === 'well') return [adverb];
+  return lemma === 'good' ? [{ ...reading, weight: weight + GOOD_OVER_WELL }] : [reading, adverb];
 }
 
 function ownReadings(record: WordRecord): Reading[] {
-  return partsOfSpeech(record).map((pos) => ({
-    lemma: record.key,
-    wordClass: classOfPos(pos),
-    pos,
-    weight: Math.log(frequencyAs(record, pos)),
-  }));
+  const isComparative = record.bases.some(({ inflection }) => inflection === 'degree');
+
+  return partsOfSpeech(record)
+    .filter((pos) => !isComparative || (pos !== 'adj.' && pos !== 'adv.'))
+    .map((pos) => ({
+      lemma: record.key,
+      wordClass: classOfPos(pos),
+      pos,
+      weight: Math.log(frequencyAs(record, pos) * record.standing),
+    }));
 }
 
 const POS_OF_FUNCTION_WORD: Partial<Record<WordClass, string>> = {

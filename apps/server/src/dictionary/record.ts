@@ -28,6 +28,8 @@ export interface WordRecord {
   /** Whether the spelling is a name even where no capital shows it. */
   isName: boolean;
   bases: Base[];
+  /** Scales the spelling's own senses against its bases: high for "amazing", low for "growing". */
+  standing: number;
   /** The phrases to look for in a line when this word starts them. */
   phrases: PhraseStart[];
 }
@@ -45,6 +47,7 @@ type Row = [
   spokenCount: number,
   isName: number,
   bases: [string, Inflection][],
+  standing: number,
   phrases: [string, number][],
 ];
 
@@ -60,6 +63,7 @@ export function encodeRecord(record: WordRecord): string {
     record.spokenCount,
     Number(record.isName),
     record.bases.map(({ lemma, inflection }) => [lemma, inflection]),
+    record.standing,
     record.phrases.map(({ phrase, isSeparable }) => [phrase, Number(isSeparable)]),
   ];
   return JSON.stringify(row);
@@ -67,7 +71,8 @@ export function encodeRecord(record: WordRecord): string {
 
 export function decodeRecord(key: string, text: string): WordRecord {
   const row = JSON.parse(text) as Row;
-  const [headword, phonetic, senses, tags, forms, band, rank, spokenCount, isName, bases, phrases] = row;
+  const [headword, phonetic, senses, tags, forms, band, rank, spokenCount, isName, bases, standing, phrases] =
+    row;
   return {
     key,
     headword: headword || key,
@@ -80,6 +85,7 @@ export function decodeRecord(key: string, text: string): WordRecord {
     spokenCount,
     isName: isName === 1,
     bases: bases.map(([lemma, inflection]) => ({ lemma, inflection })),
+    standing,
     phrases: phrases.map(([phrase, separable]) => ({ phrase, isSeparable: separable === 1 })),
   };
 }

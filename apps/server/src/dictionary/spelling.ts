@@ -1,6 +1,6 @@
 import type { Base, Inflection } from './record';
 import { findRecord } from './store';
-import { INFLECTIONS } from './word-classes';
+import { INFLECTIONS } from './wordClasses';
 
 const CONTRACTION = /^(.{1,40}?)(n't|'s|'re|'m|'ve|'ll|'d)$/;
 const CHANGED_HOSTS: Record<string, string> = {

@@ -1,5 +1,5 @@
 import type { Reading } from './readings';
-import { AFFINITY } from './word-classes';
+import { AFFINITY, UNLISTED_AFFINITY } from './wordClasses';
 
 export interface Slot {
   readings: Reading[];
@@ -17,7 +17,9 @@ function step(from: Reading | undefined, to: Reading, acrossPause: boolean): num
   const opening = AFFINITY.pause[to.wordClass] ?? 0;
   if (!from) return opening;
   const affinities = AFFINITY[from.endsAs ?? from.wordClass];
-  return acrossPause ? (affinities.pause ?? 0) + opening : (affinities[to.wordClass] ?? 0);
+  return acrossPause
+    ? (affinities.pause ?? 0) + opening
+    : (affinities[to.wordClass] ?? UNLISTED_AFFINITY[to.wordClass] ?? 0);
 }
 
 function bestPath(paths: Path[], gain: (path: Path) => number): { path: Path | undefined; score: number } {

@@ -1,18 +1,43 @@
-import { VIDEO_LEVELS, type VideoLevel } from '@english-podcast/core/levels';
-import { annotate } from '../dictionary/annotate';
-import { lemmaProfile } from './profile';
+import type { VideoLevel } from '@english-podcast/core/levels';
+import type { Token } from '@english-podcast/core/wire/subtitles';
+import { textDifficulty } from './difficulty';
+import { sentencesOf } from './sentences';
 
 export interface LevelAssessment {
   level: VideoLevel;
+  /** Higher is harder. */
   score: number;
   wordsPerMinute: number | null;
 }
 
+/** A whole text averages easy and hard sentences, so its levels lie closer together than a sentence's. */
+const LEVELS_BELOW: [number, VideoLevel][] = [
+  [2, 'A1'],
+  [2.6, 'A2'],
+  [3.05, 'B1'],
+  [3.55, 'B2'],
+  [4.2, 'C1'],
+];
+const USUAL_WORDS_PER_MINUTE = 160;
+const SCORE_PER_WORD_PER_MINUTE = 0.005;
+const LARGEST_PACE_EFFECT = 0.3;
+
+function paceEffect(wordsPerMinute: number): number {
+  const effect = (wordsPerMinute - USUAL_WORDS_PER_MINUTE) * SCORE_PER_WORD_PER_MINUTE;
+  return Math.max(-LARGEST_PACE_EFFECT, Math.min(LARGEST_PACE_EFFECT, effect));
+}
+
+export function assessSentences(sentences: Token[][], speechMs?: number): LevelAssessment {
+  const words = sentences.reduce((total, tokens) => total + tokens.length, 0);
+  const wordsPerMinute = speechMs && speechMs > 0 ? Math.round((words * 60_000) / speechMs) : null;
+  const score = Number(
+    (textDifficulty(sentences) + paceEffect(wordsPerMinute ?? USUAL_WORDS_PER_MINUTE)).toFixed(3),
+  );
+  const level = LEVELS_BELOW.find(([limit]) => score < limit)?.[1] ?? 'C2';
+  return { level, score, wordsPerMinute };
+}
+
+/** `speechMs` is the time in which someone speaks, without the silences between lines. */
 export function assessLevel(text: string, speechMs?: number): LevelAssessment {
-  const tokens = annotate(text);
-  const words = [...lemmaProfile([{ tokens }]).values()];
-  const hard = words.reduce((sum, { count, band }) => sum + (band > 0 ? count : 0), 0);
-  const score = Math.min(6, 1.5 + (hard / Math.max(1, tokens.length)) * 25);
-  const wordsPerMinute = speechMs ? Math.round((tokens.length * 60_000) / speechMs) : null;
-  return { level: VIDEO_LEVELS[Math.round(score) - 1] ?? 'C2', score, wordsPerMinute };
+  return assessSentences(sentencesOf(text), speechMs);
 }

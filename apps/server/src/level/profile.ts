@@ -1,6 +1,6 @@
 import { HARDEST_BAND } from '@english-podcast/core/levels';
 import type { Token } from '@english-podcast/core/wire/subtitles';
-import { entryOf } from '../dictionary/look-up';
+import { entryOf } from '../dictionary/lookUp';
 
 export type LemmaProfile = Map<string, { count: number; band: number }>;
 

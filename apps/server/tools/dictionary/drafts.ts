@@ -1,9 +1,9 @@
-import { createRequire } from 'node:module';
 import { HARDEST_BAND } from '@english-podcast/core/levels';
 import { wordKey } from '@english-podcast/core/text/tokens';
 import { examTagSchema, type Sense } from '@english-podcast/core/wire/dictionary';
 import { UNRANKED, type WordRecord } from '../../src/dictionary/record';
 import { type EcdictRow, readEcdict } from './ecdict';
+import { pennTagsOf } from './pennTags';
 import { phoneticOf } from './phonetics';
 import { cleanSenses } from './senses';
 import { SPOKEN } from './spoken';
@@ -16,13 +16,10 @@ export interface Draft extends WordRecord {
 }
 export type Drafts = Map<string, Draft>;
 
-const PENN_TAGS = createRequire(import.meta.url)('wink-lexicon/src/lexicon.js') as Record<
-  string,
-  string[] | undefined
->;
 const POS_OF_PENN: Record<string, string> = {
   NN: 'n.',
   VB: 'v.',
+  VBP: 'v.',
   JJ: 'adj.',
   RB: 'adv.',
   IN: 'prep.',
@@ -47,6 +44,7 @@ export function emptyDraft(key: string): Draft {
     spokenCount: SPOKEN.get(key)?.count ?? 0,
     isName: false,
     bases: [],
+    standing: 1,
     phrases: [],
     exchange: '',
     isCore: false,
@@ -57,7 +55,7 @@ export function emptyDraft(key: string): Draft {
 /** ECDICT lists parts of speech in no useful order; a tagger's lexicon has the commonest first. */
 function commonestFirst(key: string, senses: Sense[]): Sense[] {
   if (senses.length < 2) return senses;
-  const order = (PENN_TAGS[key] ?? []).map((tag) => POS_OF_PENN[tag.slice(0, 2)]);
+  const order = pennTagsOf(key).map((tag) => POS_OF_PENN[tag]);
   const place = ({ pos }: Sense) => (order.includes(pos) ? order.indexOf(pos) : order.length);
   return senses.sort((a, b) => place(a) - place(b));
 }

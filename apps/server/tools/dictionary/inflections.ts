@@ -1,7 +1,9 @@
 import { createRequire } from 'node:module';
 import { type Base, type Inflection, UNRANKED } from '../../src/dictionary/record';
-import { INFLECTIONS } from '../../src/dictionary/word-classes';
+import { INFLECTIONS } from '../../src/dictionary/wordClasses';
 import { type Draft, type Drafts, emptyDraft } from './drafts';
+import { pennTagsOf } from './pennTags';
+import { SPOKEN } from './spoken';
 
 type Lemmatizer = Record<'noun' | 'verb' | 'adjective', (form: string) => string>;
 const wordnet = createRequire(import.meta.url)('wink-lemmatizer') as Lemmatizer;
@@ -22,11 +24,19 @@ const SHAPES: Record<Inflection, RegExp> = {
   ing: /ing$/,
   degree: /(er|st|worse)$/,
 };
+const UNLISTED_FORMS: [string, Base][] = [
+  ['better', { lemma: 'well', inflection: 'degree' }],
+  ['best', { lemma: 'well', inflection: 'degree' }],
+  ['others', { lemma: 'other', inflection: 'plural' }],
+];
+const ALSO_INFLECTED: Partial<Record<Inflection, string>> = { plural: 'num.', degree: 'adv.' };
+const COMMON_RANK = 4000;
+const SYLLABUS_TAGS = new Set(['zk', 'gk', 'cet4', 'cet6', 'ky']);
 const FORMS_OF_BE = ['am', 'is', 'are', 'was', 'were', 'been', 'being'];
 
 /** Words that look inflected and are not, or that learners know apart from their base. */
 const NEVER_INFLECTED = new Set(
-  `news series species people data media means physics politics economics mathematics maths statistics ethics clothes
+  `news series species people data media thanks odds regards troops further physics politics economics mathematics maths statistics ethics clothes
    pants jeans shorts scissors goods sometimes always perhaps besides towards its his hers ours yours theirs yes us as
    this thus plus bus gas less more most least later latter former number corner offer matter forest honest interest modest
    owner customer teacher stranger dinner butter letter upper inner outer need feed seed speed bed red wed weed shed
@@ -36,8 +46,8 @@ const NEVER_INFLECTED = new Set(
   ),
 );
 
-function hasPos({ senses }: Draft, pos: string): boolean {
-  return senses.some((sense) => sense.pos === pos);
+function takesInflection({ senses }: Draft, inflection: Inflection): boolean {
+  return senses.some(({ pos }) => pos === INFLECTIONS[inflection].pos || pos === ALSO_INFLECTED[inflection]);
 }
 
 function listedForms({ exchange, key }: Draft): [string, Inflection][] {
@@ -68,7 +78,8 @@ function link(drafts: Drafts, form: string, { lemma, inflection }: Base): void {
 
 function linkListedForms(drafts: Drafts, draft: Draft): void {
   for (const [form, inflection] of listedForms(draft)) {
-    const takesIt = hasPos(draft, INFLECTIONS[inflection].pos);
+    if (form.endsWith('s') && form.length <= draft.key.length && !/(is|us)$/.test(draft.key)) continue;
+    const takesIt = takesInflection(draft, inflection);
     if (takesIt || (inflection !== 'degree' && !draft.isName))
       link(drafts, form, { lemma: draft.key, inflection });
     const isSpoken = (drafts.get(form)?.spokenCount ?? 0) > 0 || draft.spokenCount < 200;
@@ -81,24 +92,50 @@ function linkListedForms(drafts: Drafts, draft: Draft): void {
 function isMereInflection(drafts: Drafts, draft: Draft): boolean {
   if (draft.isCurated || draft.bases.length === 0) return false;
   const baseRank = Math.min(...draft.bases.map(({ lemma }) => drafts.get(lemma)?.rank ?? UNRANKED));
-  if (draft.isName) return baseRank < 5000 && draft.headword === draft.key;
+  if (draft.isName) return baseRank < 8000 && draft.bases.some(({ lemma }) => draft.key !== `${lemma}es`);
   const isOnlyPlural = draft.bases.every(
     ({ inflection }) => inflection === 'plural' || inflection === 'third',
   );
-  return draft.rank >= UNRANKED || (isOnlyPlural && baseRank < draft.rank);
+  if (isOnlyPlural) return baseRank <= draft.rank;
+  const hasOwnStanding =
+    draft.rank < COMMON_RANK || draft.rank < baseRank * 2 || draft.tags.some((tag) => SYLLABUS_TAGS.has(tag));
+  return draft.rank >= UNRANKED || !hasOwnStanding;
+}
+
+/** A tagger's lexicon knows whether a spelling is more often a word of its own or an inflection. */
+function standingOf({ key, bases, senses, isCurated }: Draft): number {
+  if (bases.length === 0 || senses.length === 0) return 1;
+  const tags = pennTagsOf(key);
+  if (tags.length === 0) return key.endsWith('ed') && !isCurated ? 0.4 : 1;
+  return /^(JJ|NN|RB|VB|VBP)$/.test(tags[0] ?? '') ? 4 : 0.25;
+}
+
+/** WordNet strips endings blindly ("stared" to "star"), so it only fills what ECDICT's lists leave open. */
+function linkByWordnet(drafts: Drafts, form: string): void {
+  for (const base of wordnetBases(form)) {
+    const lemma = drafts.get(base.lemma);
+    if (!lemma || lemma.isName || !takesInflection(lemma, base.inflection)) continue;
+    const rivals = drafts.get(form)?.bases.filter(({ inflection }) => inflection === base.inflection) ?? [];
+    const isSettled = rivals.some((rival) => (drafts.get(rival.lemma)?.rank ?? UNRANKED) < lemma.rank * 5);
+    if (!isSettled) link(drafts, form, base);
+  }
+}
+
+function linkRarePlural(drafts: Drafts, { key, bases, rank, isName, isCurated }: Draft): void {
+  if (bases.length > 0 || rank < UNRANKED || isName || isCurated || !/...[^siu]s$/.test(key)) return;
+  const singular = drafts.get(key.slice(0, -1));
+  if (singular && !singular.isName && takesInflection(singular, 'plural')) {
+    link(drafts, key, { lemma: singular.key, inflection: 'plural' });
+  }
 }
 
 /** Ties each inflected form to its lemmas, from ECDICT's lists and WordNet's, which fill each other's gaps. */
 export function linkInflections(drafts: Drafts): void {
-  for (const draft of [...drafts.values()]) {
-    if (draft.key.includes(' ')) continue;
-    linkListedForms(drafts, draft);
-    for (const base of wordnetBases(draft.key)) {
-      const lemma = drafts.get(base.lemma);
-      if (lemma && !lemma.isName && hasPos(lemma, INFLECTIONS[base.inflection].pos))
-        link(drafts, draft.key, base);
-    }
-  }
+  const words = [...drafts.values()].filter(({ key }) => !key.includes(' '));
+  for (const draft of words) linkListedForms(drafts, draft);
+  for (const form of new Set([...words.map(({ key }) => key), ...SPOKEN.keys()])) linkByWordnet(drafts, form);
+  for (const draft of words) linkRarePlural(drafts, draft);
+  for (const [form, base] of UNLISTED_FORMS) link(drafts, form, base);
 
   for (const draft of drafts.values()) {
     if (isMereInflection(drafts, draft))
@@ -106,8 +143,8 @@ export function linkInflections(drafts: Drafts): void {
     if (draft.key === 'be') draft.forms = FORMS_OF_BE;
   }
   for (const draft of drafts.values()) {
-    if (draft.bases.length === 0) continue;
     draft.bases = draft.bases.filter(({ lemma }) => drafts.get(lemma)?.senses.length);
+    draft.standing = standingOf(draft);
     if (draft.bases.length + draft.senses.length + draft.phrases.length === 0) drafts.delete(draft.key);
   }
 }

@@ -41,7 +41,12 @@ function termsOf(zh: string): string[] {
 /** ECDICT's translation as one sense for each part of speech. Specialist lines serve only when there is no other. */
 export function cleanSenses(translation: string): { senses: Sense[]; isSpecialist: boolean } {
   const lines = translation.split(/(?:\\r)?\\n/).map((line) => line.trim());
-  const general = lines.filter((line) => !FIELD_LABEL.test(line));
+  const firstLabelled = lines.findIndex((line) => FIELD_LABEL.test(line));
+  // A specialist note can run on over lines that carry no label.
+  const general = lines.filter(
+    (line, index) =>
+      !FIELD_LABEL.test(line) && (firstLabelled < 0 || index < firstLabelled || splitPos(line).pos),
+  );
   const isSpecialist = general.length === 0;
 
   const termsByPos = new Map<string, string[][]>();

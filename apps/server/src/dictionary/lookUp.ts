@@ -8,7 +8,7 @@ const GLOSS_SENSES = 3;
 const MAX_COMPOUND_PARTS = 5;
 const MAX_KEY_LENGTH = 100;
 /** How much commoner (as a natural logarithm) an inflection must be to displace a headword spelt the same. */
-const HEADWORD_ADVANTAGE = 1;
+const HEADWORD_ADVANTAGE = 0.7;
 
 function glossOf(senses: Sense[]): string {
   return senses

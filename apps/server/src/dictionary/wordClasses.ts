@@ -104,14 +104,13 @@ const AFTER_NOUN: Affinities = {
   be: 1,
   conjunction: 0.5,
   pause: 0.5,
-  interjection: -2,
 };
 const AFTER_SUBJECT: Affinities = {
   noun: -3.5,
   plural: -3.5,
   adjective: -2.5,
   preposition: -2,
-  interjection: -2,
+
   ing: -1,
   past: 1.5,
   modal: 2,
@@ -122,14 +121,14 @@ const AFTER_SUBJECT: Affinities = {
   determiner: -2,
 };
 
-/** How much likelier than usual (as a natural logarithm) each class is straight after another. Unlisted pairs are 0. */
+/** How much likelier than usual (as a natural logarithm) each class is straight after another. */
 export const AFFINITY: Record<WordClass, Affinities> = {
   determiner: {
     ...NO_VERB,
     noun: 1.5,
     plural: 1.2,
     adjective: 1.5,
-    past: -2,
+    past: -1.2,
     ing: -1.5,
     adverb: -1.5,
     preposition: -3,
@@ -138,7 +137,7 @@ export const AFFINITY: Record<WordClass, Affinities> = {
     pause: -3,
     determiner: -2,
     conjunction: -3,
-    interjection: -3,
+
     subject: -3,
     singularSubject: -3,
     to: -3,
@@ -161,7 +160,7 @@ export const AFFINITY: Record<WordClass, Affinities> = {
   object: { noun: -1.5, plural: -1.5, third: -1, modal: -1, adverb: 0.7, preposition: 0.5, pause: 0.5 },
   verb: AFTER_VERB,
   third: AFTER_VERB,
-  past: { ...AFTER_VERB, preposition: 1.2, noun: -0.5, plural: -0.5 },
+  past: { ...AFTER_VERB, preposition: 1.2 },
   ing: AFTER_VERB,
   modal: {
     verb: 2.5,
@@ -233,3 +232,6 @@ export const AFFINITY: Record<WordClass, Affinities> = {
     modal: -0.5,
   },
 };
+
+/** For pairs not listed above; 0 for the other classes. */
+export const UNLISTED_AFFINITY: Affinities = { interjection: -3.5 };

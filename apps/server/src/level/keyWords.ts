@@ -1,6 +1,6 @@
 import { HARDEST_BAND } from '@english-podcast/core/levels';
 import type { Example, KeyWord, Token } from '@english-podcast/core/wire/subtitles';
-import { entryOf } from '../dictionary/look-up';
+import { entryOf } from '../dictionary/lookUp';
 import { UNRANKED, type WordRecord } from '../dictionary/record';
 import { chooseSense } from '../dictionary/senses';
 import { findRecord } from '../dictionary/store';
