@@ -8,7 +8,13 @@ export async function startTestServer(env: Record<string, string> = {}) {
   const storage = env.DATA_DIR ? undefined : await createStorage();
   const printed: string[] = [];
   let clockOffsetMs = 0;
-  const settings = readSettings({ PORT: '0', STARTER_LIBRARY: 'false', ...storage?.env, ...env });
+  const settings = readSettings({
+    PORT: '0',
+    STARTER_LIBRARY: 'false',
+    SPEECH: 'false',
+    ...storage?.env,
+    ...env,
+  });
   const server = await startServer(settings, {
     now: () => new Date(Date.now() + clockOffsetMs),
     print: (line) => printed.push(line),

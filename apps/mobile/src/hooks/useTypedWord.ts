@@ -1,0 +1,41 @@
+import { wordKey } from '@english-podcast/core/text/tokens';
+import { isSavableWord } from '@english-podcast/core/vocabulary/add';
+import type { DictionaryEntry } from '@english-podcast/core/wire/dictionary';
+import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { api } from '../lib/api';
+
+const PAUSE_MS = 250;
+const LOOK_UP_TIMEOUT_MS = 6000;
+
+function lookUpQuery(word: string) {
+  return queryOptions({
+    queryKey: ['typedWord', word],
+    async queryFn() {
+      const { data } = await api.post<{ items: { entry: DictionaryEntry | null }[] }>(
+        '/dictionary/lookup',
+        { words: [word] },
+        { timeout: LOOK_UP_TIMEOUT_MS },
+      );
+      return data.items[0]?.entry ?? null;
+    },
+    // Half-typed words are not worth keeping on the device, or waiting for a network over.
+    persister: undefined,
+    networkMode: 'always',
+    retry: false,
+  });
+}
+
+/** The dictionary's entry for a word as it is typed: null when it has none, undefined while that is unknown. */
+export function useTypedWord(text: string) {
+  const queryClient = useQueryClient();
+  const word = wordKey(text);
+  const [pausedAt, setPausedAt] = useState(word);
+  useEffect(() => {
+    const timer = setTimeout(() => setPausedAt(word), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [word]);
+
+  const { data } = useQuery({ ...lookUpQuery(word), enabled: word === pausedAt && isSavableWord(word) });
+  return { entry: data, lookUpNow: () => queryClient.fetchQuery(lookUpQuery(word)).catch(() => undefined) };
+}

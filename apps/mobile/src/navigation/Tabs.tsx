@@ -1,0 +1,59 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components/ui/Icon';
+import { colors, typography } from '../lib/theme';
+import { HomeScreen } from '../screens/HomeScreen';
+import { later, loadLaterScreens } from './later';
+import type { TabRoutes } from './routes';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const BAR_HEIGHT = 58;
+/** Long enough for Home's own requests to go first. */
+const LOAD_LATER_SCREENS_AFTER_MS = 400;
+
+const TABS = [
+  { name: 'Home', icon: 'home', component: HomeScreen },
+  { name: 'Discover', icon: 'compass', component: later('Discover') },
+  { name: 'Practice', icon: 'barbell', component: later('Practice') },
+  { name: 'Profile', icon: 'person', component: later('Profile') },
+] as const;
+
+export function Tabs() {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    const timer = setTimeout(loadLaterScreens, LOAD_LATER_SCREENS_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.primary,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: typography.caption,
+        tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      {TABS.map(({ name, icon, component }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: t(`common.tabs.${name}`),
+            tabBarIcon: ({ focused, color }) => (
+              <Icon name={focused ? icon : `${icon}-outline`} size={24} color={String(color)} />
+            ),
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../components/ui/Screen';
+
+export function DialogueScreen() {
+  return <Screen title="Dialogue">{null}</Screen>;
+}

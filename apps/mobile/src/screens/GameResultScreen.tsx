@@ -1,0 +1,5 @@
+import { Screen } from '../components/ui/Screen';
+
+export function GameResultScreen() {
+  return <Screen title="GameResult">{null}</Screen>;
+}

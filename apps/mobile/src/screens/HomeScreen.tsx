@@ -1,0 +1,9 @@
+import { Screen } from '../components/ui/Screen';
+
+export function HomeScreen() {
+  return (
+    <Screen title="Home" isTab>
+      {null}
+    </Screen>
+  );
+}

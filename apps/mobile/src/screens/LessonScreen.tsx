@@ -1,0 +1,5 @@
+import { Screen } from '../components/ui/Screen';
+
+export function LessonScreen() {
+  return <Screen title="Lesson">{null}</Screen>;
+}

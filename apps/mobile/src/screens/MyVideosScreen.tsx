@@ -1,0 +1,5 @@
+import { Screen } from '../components/ui/Screen';
+
+export function MyVideosScreen() {
+  return <Screen title="MyVideos">{null}</Screen>;
+}

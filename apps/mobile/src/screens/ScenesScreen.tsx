@@ -1,0 +1,5 @@
+import { Screen } from '../components/ui/Screen';
+
+export function ScenesScreen() {
+  return <Screen title="Scenes">{null}</Screen>;
+}

@@ -1,0 +1,7 @@
+const KEY = 'session-token';
+
+export const tokenStore = {
+  read: async () => localStorage.getItem(KEY),
+  write: async (token: string) => localStorage.setItem(KEY, token),
+  clear: async () => localStorage.removeItem(KEY),
+};

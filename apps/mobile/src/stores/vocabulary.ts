@@ -1,0 +1,120 @@
+import type { AddResult, BookActions } from '@english-podcast/core/vocabulary/actions';
+import type { AddMode } from '@english-podcast/core/vocabulary/add';
+import type { Book } from '@english-podcast/core/vocabulary/book';
+import { type BookSummary, countsFromSummary } from '@english-podcast/core/vocabulary/counts';
+import type { WordDraft } from '@english-podcast/core/vocabulary/draft';
+import type { VocabEntry } from '@english-podcast/core/vocabulary/entry';
+import { readSummary, StoredBook } from '@english-podcast/core/vocabulary/storedBook';
+import { create } from 'zustand';
+import { userStorage } from '../lib/storage';
+import { type BookHealth, BookSession } from '../services/bookSession';
+import { awardBadges } from './achievements';
+import { getIsPro } from './entitlement';
+
+/** Home draws from the summary, and gets this long to itself before the whole book is parsed. */
+const HOME_FIRST_MS = 1000;
+
+interface VocabularyState extends BookHealth {
+  /** `unreadable` is a failure of the device's store, and never means an empty book. */
+  status: 'loading' | 'unreadable' | 'ready';
+  /** Present when `ready`, as are `actions`. Read it in a selector, which runs again on each change. */
+  book?: Book;
+  actions?: BookActions;
+  /** The live entries, in no order. A new array after each change. */
+  words: readonly VocabEntry[];
+  summary?: BookSummary;
+  unsyncedCount: number;
+  /** False until this device has heard from the server, which may hold words that it has not seen. */
+  hasSynced: boolean;
+}
+
+export const useVocabulary = create<VocabularyState>(() => ({
+  status: 'loading',
+  words: [],
+  unsyncedCount: 0,
+  hasSynced: false,
+  cannotSave: false,
+  isDamaged: false,
+  lastSyncFailed: false,
+}));
+
+interface OpenBook {
+  userId: string;
+  timer?: ReturnType<typeof setTimeout>;
+  loading?: Promise<void>;
+  session?: BookSession;
+}
+
+let open: OpenBook | undefined;
+let lastClose: Promise<void> | undefined;
+
+const storageOf = (userId: string) => userStorage(userId, 'vocabulary');
+
+function viewOf(book: Book) {
+  return {
+    book,
+    words: book.live(),
+    unsyncedCount: book.unsyncedCount,
+    hasSynced: book.cursor !== undefined,
+  };
+}
+
+async function read(target: OpenBook): Promise<void> {
+  useVocabulary.setState({ status: 'loading' });
+  await lastClose;
+  const stored = await StoredBook.open(target.userId, storageOf(target.userId)).catch(() => undefined);
+  if (open !== target) return;
+  if (!stored) {
+    target.loading = undefined;
+    useVocabulary.setState({ status: 'unreadable' });
+    return;
+  }
+  target.session = new BookSession(stored, {
+    isPro: getIsPro,
+    onChange: (book) => useVocabulary.setState(viewOf(book)),
+    onHealth: (health) => useVocabulary.setState(health),
+  });
+  const { actions } = target.session;
+  useVocabulary.setState({ ...viewOf(stored.book), actions, isDamaged: stored.isDamaged, status: 'ready' });
+}
+
+/** Reads the book now if it has not been read, or failed to be. `status` tells how that went. */
+export async function loadBook(): Promise<void> {
+  if (!open) return;
+  open.loading ??= read(open);
+  await open.loading;
+}
+
+export async function openVocabulary(userId: string): Promise<void> {
+  const target: OpenBook = { userId };
+  open = target;
+  const summary = await readSummary(storageOf(userId));
+  if (open !== target) return;
+  useVocabulary.setState({ summary });
+  if (summary?.live && countsFromSummary(summary, Date.now())) {
+    target.timer = setTimeout(() => void loadBook(), HOME_FIRST_MS);
+  } else {
+    void loadBook();
+  }
+}
+
+export function closeVocabulary(): void {
+  clearTimeout(open?.timer);
+  lastClose = open?.session?.close() ?? lastClose;
+  open = undefined;
+  useVocabulary.setState(useVocabulary.getInitialState(), true);
+}
+
+export function syncVocabularyNow(): void {
+  open?.session?.requestSync();
+}
+
+/** The one way into the book. Undefined when the book cannot be read, in which case nothing was saved. */
+export async function addWords(drafts: WordDraft[], mode: AddMode): Promise<AddResult | undefined> {
+  const target = open;
+  await loadBook();
+  if (open !== target) return undefined;
+  const result = useVocabulary.getState().actions?.add(drafts, mode);
+  if (result?.added.length) awardBadges(useVocabulary.getState().words.length);
+  return result;
+}
