@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Settings } from '../settings';
 
 export interface ChatSettings {
   /** The server's base address, such as http://127.0.0.1:11434/v1. */
@@ -60,4 +61,8 @@ export function createChatClient({ url, model, apiKey }: ChatSettings): ChatClie
       return text;
     },
   };
+}
+
+export function chatClientFor({ CHAT_URL, CHAT_MODEL, CHAT_API_KEY }: Settings): ChatClient | undefined {
+  return CHAT_URL ? createChatClient({ url: CHAT_URL, model: CHAT_MODEL, apiKey: CHAT_API_KEY }) : undefined;
 }

@@ -53,7 +53,7 @@ function groupsOf(words: Word[]): Word[][] {
   let hasSpeech = false;
   for (const word of words) {
     const isSpoken = spokenKey(word.text) !== '';
-    const opens = isTimed(word) && !inLabel && hasSpeech && (isSpoken || CHEVRONS.test(word.text));
+    const opens: boolean = isTimed(word) && !inLabel && hasSpeech && (isSpoken || CHEVRONS.test(word.text));
     if (opens || groups.length === 0) groups.push([]);
     groups.at(-1)?.push(word);
     hasSpeech = isSpoken || (hasSpeech && !opens);

@@ -12,6 +12,7 @@ import { withoutRollingRepeats } from './rolling';
 const NOT_SUBTITLES = 'it holds no subtitles (SRT, WebVTT, ASS, YouTube json3 or Whisper JSON)';
 /** What Chinese or curly quotes turn into when they are read in the wrong encoding. */
 const GARBLED = /[\uFFFD\uFF61-\uFF9F]|(?:(?!\s)[\u0080-\u02FF]){4}|â€|锟斤拷/;
+const SAMPLE_BYTES = 64 * 1024;
 const SHOWN_WITHOUT_END_MS = 2000;
 
 /** The file's cues in time order, each with text and a length. The format is told from the content. */
@@ -20,7 +21,9 @@ export function readCues(bytes: Uint8Array): Cue[] {
   if (bytes.length > MAX_SUBTITLE_BYTES) {
     throw new SubtitleError(`it is larger than the limit of ${MAX_SUBTITLE_BYTES / 1024 / 1024} MB`);
   }
-  const encoding = chardet.detect(bytes) ?? 'UTF-8';
+  // chardet takes seconds over megabytes, and learns nothing from a file's ASCII opening.
+  const sampleStart = Math.max(0, bytes.findIndex((byte) => byte > 0x7f) - 4);
+  const encoding = chardet.detect(bytes.subarray(sampleStart, sampleStart + SAMPLE_BYTES)) ?? 'UTF-8';
   if (!iconv.encodingExists(encoding)) throw new SubtitleError(NOT_SUBTITLES);
   const text = iconv.decode(Buffer.from(bytes), encoding).replace(/\r+\n?/g, '\n');
 
