@@ -1,0 +1,74 @@
+import { readdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { parse } from 'yaml';
+import { z } from 'zod';
+import { packagePath } from '../../src/paths';
+import type { Speak } from '../../src/speech/utterance';
+import { recordTrack, type TrackLine } from '../../src/speech/track';
+import { renderScene, renderThumbnail } from '../pictures/render';
+import { pictureSchema } from '../pictures/schema';
+import { save } from './save';
+import { encodeVideo } from './video';
+
+const TALKS_FOLDER = packagePath('content/talks');
+const SCENE_CHANGE_MS = 350;
+const PICTURE_LEAD_MS = 400;
+const CLOSING_PAUSE_MS = 1200;
+
+const talkSchema = z.object({
+  id: z.string(),
+  speed: z.number(),
+  voices: z.record(z.string(), z.string()),
+  scenes: z.array(
+    z.object({
+      picture: pictureSchema,
+      lines: z.array(z.object({ voice: z.string(), en: z.string() })).min(1),
+    }),
+  ),
+});
+type Talk = z.infer<typeof talkSchema>;
+
+export async function buildTalks(speak: Speak, only: string[]): Promise<void> {
+  const folders = await readdir(TALKS_FOLDER, { withFileTypes: true });
+  const all = folders.filter((folder) => folder.isDirectory()).map((folder) => folder.name);
+  for (const id of only.length > 0 ? only : all) {
+    const script = await readFile(join(TALKS_FOLDER, id, 'script.yaml'), 'utf8');
+    await buildTalk(speak, talkSchema.parse(parse(script)));
+  }
+}
+
+async function buildTalk(speak: Speak, talk: Talk): Promise<void> {
+  const track = await recordTrack(speak, spokenLines(talk), CLOSING_PAUSE_MS);
+  const slides = [];
+  let firstLine = 0;
+  for (const [index, scene] of talk.scenes.entries()) {
+    const startMs = index === 0 ? 0 : track.lines[firstLine]!.startMs - PICTURE_LEAD_MS;
+    slides.push({ png: await renderScene(talk, index), startMs });
+    firstLine += scene.lines.length;
+  }
+  const timings = { durationMs: track.durationMs, lines: track.lines };
+  await save(join(TALKS_FOLDER, talk.id, 'video.mp4'), await encodeVideo(slides, track));
+  await save(join(TALKS_FOLDER, talk.id, 'thumbnail.jpg'), await renderThumbnail(talk));
+  await save(join(TALKS_FOLDER, talk.id, 'timings.json'), `${JSON.stringify(timings)}\n`);
+}
+
+function spokenLines({ id, scenes, voices, speed }: Talk): TrackLine[] {
+  return scenes.flatMap((scene) =>
+    scene.lines.map((line, index) => {
+      const voice = voices[line.voice];
+      if (!voice) throw new Error(`${id}: the voice "${line.voice}" is not listed under voices`);
+      return {
+        text: line.en,
+        voice,
+        speed,
+        pauseBeforeMs: linePauseMs(speed) + (index === 0 ? SCENE_CHANGE_MS : 0),
+      };
+    }),
+  );
+}
+
+/** A slow talk is for beginners, who also need longer to take in each line. */
+function linePauseMs(speed: number): number {
+  if (speed < 0.9) return 950;
+  return speed < 1 ? 650 : 450;
+}
