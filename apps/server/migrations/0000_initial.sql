@@ -38,6 +38,32 @@ CREATE TABLE "server_state" (
 	"value" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "lessons" (
+	"id" text PRIMARY KEY NOT NULL,
+	"country" text NOT NULL,
+	"draft" jsonb NOT NULL,
+	"voice" jsonb NOT NULL,
+	"illustration_key" text NOT NULL,
+	"audio_keys" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "patterns" (
+	"number" integer PRIMARY KEY NOT NULL,
+	"released_on" date NOT NULL,
+	"draft" jsonb NOT NULL,
+	"audio_key" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "podcast_episodes" (
+	"date" date PRIMARY KEY NOT NULL,
+	"id" text NOT NULL,
+	"script" jsonb NOT NULL,
+	"passes" jsonb NOT NULL,
+	"synthetic" boolean NOT NULL,
+	"starter" text,
+	CONSTRAINT "podcast_episodes_id_unique" UNIQUE("id")
+);
+--> statement-breakpoint
 CREATE TABLE "vocab_books" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"version" bigint NOT NULL,

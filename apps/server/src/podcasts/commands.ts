@@ -1,5 +1,23 @@
+import type { PodcastEpisode } from '@english-podcast/core/wire/podcasts';
 import type { Command } from 'commander';
+import { callEditorApi, editorCommand } from '../cli/editorApi';
+import { buildForm, readDocument } from '../publishing/editorFiles';
+
+interface Options {
+  date: string;
+  audioEn?: string;
+  audioZh?: string;
+}
 
 export function addPodcastCommands(program: Command): void {
-  void program;
+  editorCommand(program, 'add-podcast <file>')
+    .description("publish a date's podcast from a YAML script")
+    .requiredOption('--date <YYYY-MM-DD>', 'the day on which it is heard')
+    .option('--audio-en <file>', 'a recording of the English dialogue')
+    .option('--audio-zh <file>', 'a recording of the Chinese dialogue')
+    .action(async (file: string, { date, audioEn, audioZh }: Options, command: Command) => {
+      const form = await buildForm({ ...((await readDocument(file)) as object), date }, { audioEn, audioZh });
+      const { title } = await callEditorApi<PodcastEpisode>(command, 'POST', '/editor/podcasts', form);
+      console.log(`Published "${title}" for ${date}.`);
+    });
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { chineseTextSchema, englishTextSchema, sentencePairSchema } from './bilingual';
+import { dateSchema } from './date';
 
 /** A pattern as an editor writes it. */
 export const patternDraftSchema = z.object({
@@ -14,13 +15,13 @@ export const patternDraftSchema = z.object({
   situation: chineseTextSchema,
   emotion: chineseTextSchema,
   examples: z.array(sentencePairSchema).min(3).max(4),
-  releasedOn: z.iso.date().optional(),
+  releasedOn: dateSchema.optional(),
 });
 export type PatternDraft = z.infer<typeof patternDraftSchema>;
 
 export const patternSchema = patternDraftSchema.extend({
   id: z.string(),
   pronunciationAudioUrl: z.string(),
-  releasedOn: z.iso.date(),
+  releasedOn: dateSchema,
 });
 export type Pattern = z.infer<typeof patternSchema>;

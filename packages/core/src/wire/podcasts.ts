@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { chineseTextSchema, englishTextSchema, sentencePairSchema } from './bilingual';
+import { dateSchema } from './date';
 import { patternSchema } from './patterns';
 import { keyWordSchema } from './subtitles';
 
@@ -10,11 +11,11 @@ export const podcastScriptSchema = z.object({
   title: englishTextSchema,
   titleZh: chineseTextSchema,
   /** Numbers of the patterns that the dialogue uses. */
-  patterns: z.array(z.int().min(1).max(9999)).max(20),
+  patterns: z.array(z.int().min(1).max(9999)).max(20).default([]),
   lines: z
     .array(sentencePairSchema.extend({ speaker: speakerSchema }))
     .min(2)
-    .max(100),
+    .max(40),
 });
 export type PodcastScript = z.infer<typeof podcastScriptSchema>;
 
@@ -39,7 +40,7 @@ export type PodcastPass = z.infer<typeof podcastPassSchema>;
 
 export const podcastEpisodeSchema = z.object({
   id: z.string(),
-  date: z.iso.date(),
+  date: dateSchema,
   title: z.string(),
   titleZh: z.string(),
   audioEnUrl: z.string(),
@@ -58,3 +59,13 @@ export const podcastEpisodeSchema = z.object({
   syntheticVoices: z.boolean(),
 });
 export type PodcastEpisode = z.infer<typeof podcastEpisodeSchema>;
+
+const lineTimesSchema = z.array(z.tuple([z.int().min(0), z.int().min(0)]));
+
+/** An episode as an editor publishes it. */
+export const podcastDraftSchema = podcastScriptSchema.extend({
+  date: dateSchema,
+  /** With uploaded recordings: each line's start and end in milliseconds. */
+  times: z.object({ en: lineTimesSchema, zh: lineTimesSchema }).optional(),
+});
+export type PodcastDraft = z.infer<typeof podcastDraftSchema>;
