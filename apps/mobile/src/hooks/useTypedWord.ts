@@ -1,6 +1,6 @@
 import { wordKey } from '@english-podcast/core/text/tokens';
 import { isSavableWord } from '@english-podcast/core/vocabulary/add';
-import type { DictionaryEntry } from '@english-podcast/core/wire/dictionary';
+import type { LookUpResponse } from '@english-podcast/core/wire/dictionary';
 import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { api } from '../lib/api';
@@ -12,16 +12,14 @@ function lookUpQuery(word: string) {
   return queryOptions({
     queryKey: ['typedWord', word],
     async queryFn() {
-      const { data } = await api.post<{ items: { entry: DictionaryEntry | null }[] }>(
+      const { data } = await api.post<LookUpResponse>(
         '/dictionary/lookup',
         { words: [word] },
         { timeout: LOOK_UP_TIMEOUT_MS },
       );
       return data.items[0]?.entry ?? null;
     },
-    // Half-typed words are not worth keeping on the device, or waiting for a network over.
-    persister: undefined,
-    networkMode: 'always',
+    meta: { keep: false },
     retry: false,
   });
 }

@@ -54,7 +54,7 @@ export function ArrangeSheet({ view, onClose }: { view: BookView; onClose(): voi
           label={t('book.sortBy')}
           options={BOOK_ORDERS.map((value) => ({ value, label: t(`book.orders.${value}`) }))}
           value={order}
-          onChange={setOrder}
+          onChange={(chosen) => setOrder(chosen)}
         />
       </View>
       <Choices
