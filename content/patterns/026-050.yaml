@@ -8,12 +8,12 @@
   situation: 请假、求助、邀约；后面多配 could 或 would。
   emotion: 小心客气，给足对方拒绝的余地。
   examples:
-  - en: I was wondering if I could leave early.
-    zh: 我想问问能不能早点走。
-  - en: I was wondering if you'd like to have dinner.
-    zh: 不知你愿不愿意一起吃个晚饭。
-  - en: I was wondering if the room is still available.
-    zh: 请问那个房间还空着吗？
+    - en: I was wondering if I could leave early.
+      zh: 我想问问能不能早点走。
+    - en: I was wondering if you'd like to have dinner.
+      zh: 不知你愿不愿意一起吃个晚饭。
+    - en: I was wondering if the room is still available.
+      zh: 请问那个房间还空着吗？
 - number: 27
   phrase: You're supposed to ...
   spoken: You're supposed to shake it first.
@@ -24,12 +24,12 @@
   situation: 指出正确做法，常暗示对方没照做。
   emotion: 提醒中夹着一丝埋怨或好笑。
   examples:
-  - en: You're supposed to be in bed.
-    zh: 你这会儿该在床上睡觉才对。
-  - en: You're supposed to take your shoes off.
-    zh: 这里是要脱鞋的。
-  - en: You're supposed to be on my side!
-    zh: 你应该站在我这边啊！
+    - en: You're supposed to be in bed.
+      zh: 你这会儿该在床上睡觉才对。
+    - en: You're supposed to take your shoes off.
+      zh: 这里是要脱鞋的。
+    - en: You're supposed to be on my side!
+      zh: 你应该站在我这边啊！
 - number: 28
   phrase: I didn't mean to ...
   spoken: I didn't mean to wake you.
@@ -40,12 +40,12 @@
   situation: 无心冒犯后跟在 Sorry 后面；它解释动机，不能代替道歉。
   emotion: 内疚，怕被误会。
   examples:
-  - en: Sorry, I didn't mean to interrupt.
-    zh: 抱歉，我不是有意打断的。
-  - en: I didn't mean to hurt your feelings.
-    zh: 我没想伤你的心。
-  - en: I didn't mean to send that.
-    zh: 那条我是误发的。
+    - en: Sorry, I didn't mean to interrupt.
+      zh: 抱歉，我不是有意打断的。
+    - en: I didn't mean to hurt your feelings.
+      zh: 我没想伤你的心。
+    - en: I didn't mean to send that.
+      zh: 那条我是误发的。
 - number: 29
   phrase: Feel free to ...
   spoken: Feel free to ask questions.
@@ -56,12 +56,12 @@
   situation: 主人或主讲人给出许可；拿它请上司办事就不合适了。
   emotion: 大方，让人放下拘束。
   examples:
-  - en: Feel free to look around.
-    zh: 随便看看。
-  - en: Feel free to bring a friend.
-    zh: 欢迎带朋友来。
-  - en: Feel free to say no.
-    zh: 不愿意的话直说就行。
+    - en: Feel free to look around.
+      zh: 随便看看。
+    - en: Feel free to bring a friend.
+      zh: 欢迎带朋友来。
+    - en: Feel free to say no.
+      zh: 不愿意的话直说就行。
 - number: 30
   phrase: As long as ...
   spoken: You can stay as long as you're quiet.
@@ -72,12 +72,12 @@
   situation: 答应时附一个条件；条件里用现在时，不加 will。
   emotion: 宽容，但底线清楚。
   examples:
-  - en: As long as you're happy, I'm happy.
-    zh: 只要你开心，我就开心。
-  - en: Any seat is fine as long as I can see.
-    zh: 坐哪儿都行，看得见就好。
-  - en: We'll make it as long as we leave now.
-    zh: 只要现在出发就赶得上。
+    - en: As long as you're happy, I'm happy.
+      zh: 只要你开心，我就开心。
+    - en: Any seat is fine as long as I can see.
+      zh: 坐哪儿都行，看得见就好。
+    - en: We'll make it as long as we leave now.
+      zh: 只要现在出发就赶得上。
 - number: 31
   phrase: Just in case ...
   spoken: Take a jacket, just in case it gets cold.
@@ -88,12 +88,12 @@
   situation: 事先做准备。它不等于 if：不管冷不冷，外套都先带上。
   emotion: 周到，图个安心。
   examples:
-  - en: Here's my number, just in case you get lost.
-    zh: 这是我的电话，万一迷路了用得上。
-  - en: I made a copy, just in case.
-    zh: 我备份了一份，以防万一。
-  - en: Just in case you missed it, here's the link.
-    zh: 怕你没看到，链接在这儿。
+    - en: Here's my number, just in case you get lost.
+      zh: 这是我的电话，万一迷路了用得上。
+    - en: I made a copy, just in case.
+      zh: 我备份了一份，以防万一。
+    - en: Just in case you missed it, here's the link.
+      zh: 怕你没看到，链接在这儿。
 - number: 32
   phrase: I'm looking forward to ...
   spoken: I'm looking forward to meeting you.
@@ -104,12 +104,12 @@
   situation: 工作往来里很得体。to 是介词，要说 meeting，不能说 meet。
   emotion: 愉快而稳重，比 can't wait 克制。
   examples:
-  - en: I'm looking forward to the weekend.
-    zh: 我盼着周末呢。
-  - en: I'm looking forward to working with you.
-    zh: 期待与你共事。
-  - en: I'm looking forward to sleeping in my own bed.
-    zh: 我就盼着回自己床上睡一觉。
+    - en: I'm looking forward to the weekend.
+      zh: 我盼着周末呢。
+    - en: I'm looking forward to working with you.
+      zh: 期待与你共事。
+    - en: I'm looking forward to sleeping in my own bed.
+      zh: 我就盼着回自己床上睡一觉。
 - number: 33
   phrase: It's worth ...
   spoken: It's worth waiting in line for.
@@ -120,12 +120,12 @@
   situation: 推荐或劝人一试；接名词或动名词，不说 worth to do。
   emotion: 过来人的肯定。
   examples:
-  - en: It's worth a try.
-    zh: 值得一试。
-  - en: It's worth reading twice.
-    zh: 这值得读两遍。
-  - en: It's expensive, but it's worth every penny.
-    zh: 贵是贵，但每分钱都花得值。
+    - en: It's worth a try.
+      zh: 值得一试。
+    - en: It's worth reading twice.
+      zh: 这值得读两遍。
+    - en: It's expensive, but it's worth every penny.
+      zh: 贵是贵，但每分钱都花得值。
 - number: 34
   phrase: I'm used to ...
   spoken: I'm used to getting up early.
@@ -136,28 +136,28 @@
   situation: 别人替你担心时表示没事；后接名词或动名词。
   emotion: 淡定，偶尔有点认命。
   examples:
-  - en: I'm used to the noise.
-    zh: 这噪音我早习惯了。
-  - en: I'm used to working alone.
-    zh: 我习惯一个人干活。
-  - en: Don't worry, I'm used to it.
-    zh: 没事，我都习惯了。
+    - en: I'm used to the noise.
+      zh: 这噪音我早习惯了。
+    - en: I'm used to working alone.
+      zh: 我习惯一个人干活。
+    - en: Don't worry, I'm used to it.
+      zh: 没事，我都习惯了。
 - number: 35
   phrase: You'd better ...
   spoken: You'd better hurry up.
   spokenZh: 你可得快点了。
-  pronunciation: '''d 几乎听不见，美音 better 的 tt 是轻弹的闪音。'
+  pronunciation: "'d 几乎听不见，美音 better 的 tt 是轻弹的闪音。"
   shadowing: 节奏紧一点，hurry up 连读，带出催促感。
   literal: 常译作“你最好”，其实暗含“否则有麻烦”。
   situation: 有现实后果的提醒。比中文的“最好”硬得多，别对老师或客户用。
   emotion: 急切，重一点就是警告。
   examples:
-  - en: You'd better see a doctor.
-    zh: 你得去看看医生了。
-  - en: You'd better not be late.
-    zh: 你可别迟到。
-  - en: You'd better have a good excuse.
-    zh: 你最好给我个像样的理由。
+    - en: You'd better see a doctor.
+      zh: 你得去看看医生了。
+    - en: You'd better not be late.
+      zh: 你可别迟到。
+    - en: You'd better have a good excuse.
+      zh: 你最好给我个像样的理由。
 - number: 36
   phrase: I should have ...
   spoken: I should have listened to you.
@@ -168,12 +168,12 @@
   situation: 事后检讨；后面必须接过去分词。
   emotion: 懊悔、自责。
   examples:
-  - en: I should have brought a coat.
-    zh: 早知道就带件外套了。
-  - en: I should have told you sooner.
-    zh: 我该早点告诉你的。
-  - en: I should have known.
-    zh: 我早该想到的。
+    - en: I should have brought a coat.
+      zh: 早知道就带件外套了。
+    - en: I should have told you sooner.
+      zh: 我该早点告诉你的。
+    - en: I should have known.
+      zh: 我早该想到的。
 - number: 37
   phrase: I can't help ...
   spoken: I can't help laughing at his jokes.
@@ -184,12 +184,12 @@
   situation: 说控制不住的反应，接动名词；接 but 时改用原形。
   emotion: 拿自己没办法。
   examples:
-  - en: I can't help worrying about her.
-    zh: 我忍不住替她担心。
-  - en: I can't help feeling we forgot something.
-    zh: 我总觉得我们忘了什么。
-  - en: I cry at weddings. I can't help it.
-    zh: 我一参加婚礼就哭，控制不住。
+    - en: I can't help worrying about her.
+      zh: 我忍不住替她担心。
+    - en: I can't help feeling we forgot something.
+      zh: 我总觉得我们忘了什么。
+    - en: I cry at weddings. I can't help it.
+      zh: 我一参加婚礼就哭，控制不住。
 - number: 38
   phrase: What's wrong with ...?
   spoken: What's wrong with the printer?
@@ -200,12 +200,12 @@
   situation: 问故障很自然；关心人要说 What's wrong，加上 with you 就像骂人有病。
   emotion: 对物是困惑，作反问是不服气。
   examples:
-  - en: What's wrong with your knee?
-    zh: 你膝盖怎么了？
-  - en: What's wrong with eating alone?
-    zh: 一个人吃饭有什么不好？
-  - en: What's wrong with the old one?
-    zh: 旧的那个哪儿不好了？
+    - en: What's wrong with your knee?
+      zh: 你膝盖怎么了？
+    - en: What's wrong with eating alone?
+      zh: 一个人吃饭有什么不好？
+    - en: What's wrong with the old one?
+      zh: 旧的那个哪儿不好了？
 - number: 39
   phrase: It's been ... since ...
   spoken: It's been ages since we talked.
@@ -216,12 +216,12 @@
   situation: 叙旧或感叹时间；since 后用肯定式，别照中文加 not。
   emotion: 感慨，常带想念。
   examples:
-  - en: It's been a year since I moved here.
-    zh: 我搬来一年了。
-  - en: It's been a while since I rode a bike.
-    zh: 我有阵子没骑车了。
-  - en: It's been hours since we ate.
-    zh: 我们好几个小时没吃东西了。
+    - en: It's been a year since I moved here.
+      zh: 我搬来一年了。
+    - en: It's been a while since I rode a bike.
+      zh: 我有阵子没骑车了。
+    - en: It's been hours since we ate.
+      zh: 我们好几个小时没吃东西了。
 - number: 40
   phrase: I bet ...
   spoken: I bet you're hungry.
@@ -232,12 +232,12 @@
   situation: 朋友间猜测，或附和对方的感受。
   emotion: 轻快自信，有时在逗人。
   examples:
-  - en: I bet he forgot again.
-    zh: 我敢说他又忘了。
-  - en: I bet that hurt.
-    zh: 那一下肯定很疼。
-  - en: I bet you can't eat just one.
-    zh: 我赌你吃了一个就停不下来。
+    - en: I bet he forgot again.
+      zh: 我敢说他又忘了。
+    - en: I bet that hurt.
+      zh: 那一下肯定很疼。
+    - en: I bet you can't eat just one.
+      zh: 我赌你吃了一个就停不下来。
 - number: 41
   phrase: Don't tell me ...
   spoken: Don't tell me you lost the tickets.
@@ -248,12 +248,12 @@
   situation: 从对方的神情里看出不妙，抢先说出最怕的答案。
   emotion: 又惊又无奈，熟人间带点夸张。
   examples:
-  - en: Don't tell me it's closed.
-    zh: 不会关门了吧。
-  - en: Don't tell me you're still in bed.
-    zh: 你可别说你还没起床。
-  - en: Don't tell me you ate the whole thing.
-    zh: 你不会全吃光了吧。
+    - en: Don't tell me it's closed.
+      zh: 不会关门了吧。
+    - en: Don't tell me you're still in bed.
+      zh: 你可别说你还没起床。
+    - en: Don't tell me you ate the whole thing.
+      zh: 你不会全吃光了吧。
 - number: 42
   phrase: '... ended up ...'
   spoken: We ended up ordering pizza.
@@ -264,12 +264,12 @@
   situation: 讲事情如何偏离原计划；接动名词或地点，不接 to do。
   emotion: 有“谁能想到”的意味，结果可好可坏。
   examples:
-  - en: I ended up staying ten years.
-    zh: 我结果一待就是十年。
-  - en: We ended up in the wrong town.
-    zh: 我们最后跑到另一个镇上去了。
-  - en: She ended up loving the job.
-    zh: 她后来反倒爱上了这份工作。
+    - en: I ended up staying ten years.
+      zh: 我结果一待就是十年。
+    - en: We ended up in the wrong town.
+      zh: 我们最后跑到另一个镇上去了。
+    - en: She ended up loving the job.
+      zh: 她后来反倒爱上了这份工作。
 - number: 43
   phrase: I'm in the middle of ...
   spoken: I'm in the middle of a meeting.
@@ -280,12 +280,12 @@
   situation: 解释为什么现在不便接电话；不想细说就接 something。
   emotion: 匆忙，但不失礼。
   examples:
-  - en: I'm in the middle of cooking.
-    zh: 我正做着饭呢。
-  - en: Sorry, I'm in the middle of something.
-    zh: 抱歉，我手头正有事。
-  - en: I'm in the middle of a great book.
-    zh: 我有本好书正读到一半。
+    - en: I'm in the middle of cooking.
+      zh: 我正做着饭呢。
+    - en: Sorry, I'm in the middle of something.
+      zh: 抱歉，我手头正有事。
+    - en: I'm in the middle of a great book.
+      zh: 我有本好书正读到一半。
 - number: 44
   phrase: Speaking of ...
   spoken: Speaking of food, have you eaten?
@@ -296,12 +296,12 @@
   situation: 那个话题必须刚被提过，不能凭空拿来开场。
   emotion: 自然随意，显得你一直在听。
   examples:
-  - en: Speaking of money, you owe me ten dollars.
-    zh: 说到钱，你还欠我十美元呢。
-  - en: Speaking of travel, how was Japan?
-    zh: 说起旅行，日本玩得怎么样？
-  - en: Speaking of which, where's the dog?
-    zh: 说到这个，狗去哪儿了？
+    - en: Speaking of money, you owe me ten dollars.
+      zh: 说到钱，你还欠我十美元呢。
+    - en: Speaking of travel, how was Japan?
+      zh: 说起旅行，日本玩得怎么样？
+    - en: Speaking of which, where's the dog?
+      zh: 说到这个，狗去哪儿了？
 - number: 45
   phrase: All you have to do is ...
   spoken: All you have to do is press this button.
@@ -312,12 +312,12 @@
   situation: 教人操作或劝人加入；is 后面直接跟原形即可。
   emotion: 让人宽心，广告里也爱用。
   examples:
-  - en: All you have to do is ask.
-    zh: 你只要开口就行。
-  - en: All you have to do is add water.
-    zh: 加点水就好了。
-  - en: All you have to do is show up.
-    zh: 你人到就行。
+    - en: All you have to do is ask.
+      zh: 你只要开口就行。
+    - en: All you have to do is add water.
+      zh: 加点水就好了。
+    - en: All you have to do is show up.
+      zh: 你人到就行。
 - number: 46
   phrase: It took me ... to ...
   spoken: It took me an hour to get here.
@@ -328,12 +328,12 @@
   situation: 说过程费时；别和 I spent ... doing 拼在一起。
   emotion: 多半在诉苦，也可以是自豪。
   examples:
-  - en: It took me years to learn that.
-    zh: 我花了好多年才明白这一点。
-  - en: It took me three tries to pass.
-    zh: 我考了三次才过。
-  - en: It took me a second to recognize you.
-    zh: 我愣了一下才认出你。
+    - en: It took me years to learn that.
+      zh: 我花了好多年才明白这一点。
+    - en: It took me three tries to pass.
+      zh: 我考了三次才过。
+    - en: It took me a second to recognize you.
+      zh: 我愣了一下才认出你。
 - number: 47
   phrase: I wish I could ...
   spoken: I wish I could stay longer.
@@ -344,12 +344,12 @@
   situation: 表达羡慕，或柔和地谢绝邀请。
   emotion: 惋惜，心有余而力不足。
   examples:
-  - en: I wish I could sing like that.
-    zh: 我要是能唱成那样就好了。
-  - en: I wish I could come, but I'm away.
-    zh: 我很想去，可惜人在外地。
-  - en: I wish I could take it back.
-    zh: 真希望能收回那句话。
+    - en: I wish I could sing like that.
+      zh: 我要是能唱成那样就好了。
+    - en: I wish I could come, but I'm away.
+      zh: 我很想去，可惜人在外地。
+    - en: I wish I could take it back.
+      zh: 真希望能收回那句话。
 - number: 48
   phrase: How did ... go?
   spoken: How did the interview go?
@@ -360,12 +360,12 @@
   situation: 朋友考完试、看完病、约完会之后问结果。
   emotion: 惦记着对方的事。
   examples:
-  - en: How did your exam go?
-    zh: 你考得怎么样？
-  - en: How did it go with the landlord?
-    zh: 跟房东谈得怎么样？
-  - en: How did last night go?
-    zh: 昨晚还顺利吗？
+    - en: How did your exam go?
+      zh: 你考得怎么样？
+    - en: How did it go with the landlord?
+      zh: 跟房东谈得怎么样？
+    - en: How did last night go?
+      zh: 昨晚还顺利吗？
 - number: 49
   phrase: I'm running out of ...
   spoken: I'm running out of time.
@@ -376,12 +376,12 @@
   situation: 钱、电、耐心见底时说；已经没了则用 I'm out of。
   emotion: 有倒计时般的紧迫感。
   examples:
-  - en: I'm running out of ideas.
-    zh: 我快想不出招了。
-  - en: I'm running out of clean socks.
-    zh: 我快没干净袜子穿了。
-  - en: I'm running out of patience.
-    zh: 我的耐心快耗光了。
+    - en: I'm running out of ideas.
+      zh: 我快想不出招了。
+    - en: I'm running out of clean socks.
+      zh: 我快没干净袜子穿了。
+    - en: I'm running out of patience.
+      zh: 我的耐心快耗光了。
 - number: 50
   phrase: Guess what, ...
   spoken: Guess what, I got the job!
@@ -392,9 +392,9 @@
   situation: 向熟人宣布新消息的开场白。
   emotion: 按捺不住的兴奋；冷着说则是讽刺。
   examples:
-  - en: Guess what, we're having twins!
-    zh: 你猜怎么着，我们怀的是双胞胎！
-  - en: Guess what, it's snowing!
-    zh: 你猜怎么着，下雪啦！
-  - en: They promised to call, and guess what, they didn't.
-    zh: 他们答应来电话，结果呢，根本没打。
+    - en: Guess what, we're having twins!
+      zh: 你猜怎么着，我们怀的是双胞胎！
+    - en: Guess what, it's snowing!
+      zh: 你猜怎么着，下雪啦！
+    - en: They promised to call, and guess what, they didn't.
+      zh: 他们答应来电话，结果呢，根本没打。

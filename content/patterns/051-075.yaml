@@ -8,12 +8,12 @@
   situation: 透露初步计划，顺便听意见；接动名词。
   emotion: 试探，有点心动。
   examples:
-  - en: I'm thinking of moving.
-    zh: 我在考虑搬家。
-  - en: I'm thinking of cutting my hair short.
-    zh: 我想把头发剪短。
-  - en: I'm thinking of going back to school.
-    zh: 我有点想回去读书。
+    - en: I'm thinking of moving.
+      zh: 我在考虑搬家。
+    - en: I'm thinking of cutting my hair short.
+      zh: 我想把头发剪短。
+    - en: I'm thinking of going back to school.
+      zh: 我有点想回去读书。
 - number: 52
   phrase: What's it like ...?
   spoken: What's it like living alone?
@@ -24,12 +24,12 @@
   situation: 采访里请人描述你没经历过的生活；别说 How's it like。
   emotion: 真诚的好奇。
   examples:
-  - en: What's it like being a twin?
-    zh: 当双胞胎是什么感觉？
-  - en: What's it like to work there?
-    zh: 在那儿上班怎么样？
-  - en: What's it like in winter?
-    zh: 那里冬天什么样？
+    - en: What's it like being a twin?
+      zh: 当双胞胎是什么感觉？
+    - en: What's it like to work there?
+      zh: 在那儿上班怎么样？
+    - en: What's it like in winter?
+      zh: 那里冬天什么样？
 - number: 53
   phrase: I'm not really into ...
   spoken: I'm not really into sports.
@@ -40,12 +40,12 @@
   situation: 聊爱好时表示无感；把 really 挪到 not 前面就成了很反感。
   emotion: 淡淡的，不贬低别人的喜好。
   examples:
-  - en: I'm not really into horror movies.
-    zh: 我不太爱看恐怖片。
-  - en: I'm not really into cooking.
-    zh: 我对做饭没什么兴趣。
-  - en: He's nice, but I'm not really into him.
-    zh: 他人不错，可我对他没感觉。
+    - en: I'm not really into horror movies.
+      zh: 我不太爱看恐怖片。
+    - en: I'm not really into cooking.
+      zh: 我对做饭没什么兴趣。
+    - en: He's nice, but I'm not really into him.
+      zh: 他人不错，可我对他没感觉。
 - number: 54
   phrase: Are you up for ...?
   spoken: Are you up for a walk?
@@ -56,12 +56,12 @@
   situation: 临时约朋友，后接名词或动名词。
   emotion: 轻松，带点怂恿。
   examples:
-  - en: Are you up for a movie?
-    zh: 看场电影怎么样？
-  - en: Are you up for trying something new?
-    zh: 想不想试点新鲜的？
-  - en: Are you up for the challenge?
-    zh: 敢不敢接受挑战？
+    - en: Are you up for a movie?
+      zh: 看场电影怎么样？
+    - en: Are you up for trying something new?
+      zh: 想不想试点新鲜的？
+    - en: Are you up for the challenge?
+      zh: 敢不敢接受挑战？
 - number: 55
   phrase: I could use ...
   spoken: I could use a coffee.
@@ -72,12 +72,12 @@
   situation: 累了、忙不过来时含蓄地表达需求。
   emotion: 略显疲惫，盼着有人接话。
   examples:
-  - en: I could use some help here.
-    zh: 我这儿需要人搭把手。
-  - en: I could use a day off.
-    zh: 我真该休一天假了。
-  - en: I could use your advice.
-    zh: 我想听听你的建议。
+    - en: I could use some help here.
+      zh: 我这儿需要人搭把手。
+    - en: I could use a day off.
+      zh: 我真该休一天假了。
+    - en: I could use your advice.
+      zh: 我想听听你的建议。
 - number: 56
   phrase: Can you give me a hand with ...?
   spoken: Can you give me a hand with these boxes?
@@ -88,12 +88,12 @@
   situation: 请人帮小忙；hand 用单数，a big hand 常指热烈鼓掌。
   emotion: 不见外，也不显得在使唤人。
   examples:
-  - en: Can you give me a hand with dinner?
-    zh: 能帮我一起做晚饭吗？
-  - en: Can you give me a hand with this zipper?
-    zh: 帮我拉一下拉链好吗？
-  - en: Can you give me a hand with the report?
-    zh: 这份报告你能帮把手吗？
+    - en: Can you give me a hand with dinner?
+      zh: 能帮我一起做晚饭吗？
+    - en: Can you give me a hand with this zipper?
+      zh: 帮我拉一下拉链好吗？
+    - en: Can you give me a hand with the report?
+      zh: 这份报告你能帮把手吗？
 - number: 57
   phrase: I'll go with ...
   spoken: I'll go with the chicken.
@@ -104,12 +104,12 @@
   situation: 点菜、挑颜色、猜答案，比较之后当场拍板。
   emotion: 爽快，主意已定。
   examples:
-  - en: I'll go with the smaller one.
-    zh: 我选小的那个。
-  - en: I'll go with your plan.
-    zh: 就按你的方案来。
-  - en: I'm not sure, but I'll go with B.
-    zh: 我没把握，就选 B 吧。
+    - en: I'll go with the smaller one.
+      zh: 我选小的那个。
+    - en: I'll go with your plan.
+      zh: 就按你的方案来。
+    - en: I'm not sure, but I'll go with B.
+      zh: 我没把握，就选 B 吧。
 - number: 58
   phrase: Help yourself to ...
   spoken: Help yourself to some fruit.
@@ -120,12 +120,12 @@
   situation: 招待客人；英语主人说过这句，通常就不再劝了。
   emotion: 热情，让人自在。
   examples:
-  - en: Help yourself to anything in the fridge.
-    zh: 冰箱里的东西随便吃。
-  - en: Help yourself to a towel.
-    zh: 毛巾自己拿。
-  - en: Help yourself to more rice.
-    zh: 饭不够自己添。
+    - en: Help yourself to anything in the fridge.
+      zh: 冰箱里的东西随便吃。
+    - en: Help yourself to a towel.
+      zh: 毛巾自己拿。
+    - en: Help yourself to more rice.
+      zh: 饭不够自己添。
 - number: 59
   phrase: Sorry to bother you, but ...
   spoken: Sorry to bother you, but is this your bag?
@@ -136,12 +136,12 @@
   situation: 向陌生人或正忙的同事开口；事后则说 Sorry to have bothered you。
   emotion: 识趣、有分寸。
   examples:
-  - en: Sorry to bother you, but I need a signature.
-    zh: 打扰了，我需要您签个字。
-  - en: Sorry to bother you, but your music's a bit loud.
-    zh: 不好意思，你的音乐有点响。
-  - en: Sorry to bother you, but where's the exit?
-    zh: 劳驾，出口在哪儿？
+    - en: Sorry to bother you, but I need a signature.
+      zh: 打扰了，我需要您签个字。
+    - en: Sorry to bother you, but your music's a bit loud.
+      zh: 不好意思，你的音乐有点响。
+    - en: Sorry to bother you, but where's the exit?
+      zh: 劳驾，出口在哪儿？
 - number: 60
   phrase: I'm on my way to ...
   spoken: I'm on my way to the airport.
@@ -152,12 +152,12 @@
   situation: 电话里报行踪；回家说 on my way home，不加 to。
   emotion: 利落，让等的人放心。
   examples:
-  - en: I'm on my way to work.
-    zh: 我正去上班呢。
-  - en: I'm on my way to pick up the kids.
-    zh: 我正要去接孩子。
-  - en: Can't talk, I'm on my way to class.
-    zh: 不聊了，我赶着去上课。
+    - en: I'm on my way to work.
+      zh: 我正去上班呢。
+    - en: I'm on my way to pick up the kids.
+      zh: 我正要去接孩子。
+    - en: Can't talk, I'm on my way to class.
+      zh: 不聊了，我赶着去上课。
 - number: 61
   phrase: That reminds me, ...
   spoken: That reminds me, I need to buy milk.
@@ -168,12 +168,12 @@
   situation: 被勾起一件差点忘了的事，两者不必真有关系。
   emotion: 幸好想起来了。
   examples:
-  - en: That reminds me, it's Dad's birthday.
-    zh: 对了，今天是爸爸生日。
-  - en: That reminds me, I still have your book.
-    zh: 这么一说，你的书还在我这儿。
-  - en: That reminds me, did you book the hotel?
-    zh: 我想起来了，酒店你订了吗？
+    - en: That reminds me, it's Dad's birthday.
+      zh: 对了，今天是爸爸生日。
+    - en: That reminds me, I still have your book.
+      zh: 这么一说，你的书还在我这儿。
+    - en: That reminds me, did you book the hotel?
+      zh: 我想起来了，酒店你订了吗？
 - number: 62
   phrase: I can't believe ...
   spoken: I can't believe it's already June.
@@ -184,12 +184,12 @@
   situation: 面对既成事实感叹；怀疑真假用 I don't believe。
   emotion: 惊喜或气愤都装得下。
   examples:
-  - en: I can't believe we won!
-    zh: 我们居然赢了！
-  - en: I can't believe you said that.
-    zh: 你竟然说出这种话。
-  - en: I can't believe how big she's gotten.
-    zh: 真没想到她都长这么大了。
+    - en: I can't believe we won!
+      zh: 我们居然赢了！
+    - en: I can't believe you said that.
+      zh: 你竟然说出这种话。
+    - en: I can't believe how big she's gotten.
+      zh: 真没想到她都长这么大了。
 - number: 63
   phrase: I can't stand ...
   spoken: I can't stand the smell.
@@ -200,12 +200,12 @@
   situation: 说极讨厌的人或事，分量很重，别拿来评价主人做的菜。
   emotion: 强烈的厌烦。
   examples:
-  - en: I can't stand waiting.
-    zh: 我最受不了等人。
-  - en: I can't stand it when people lie.
-    zh: 我受不了别人撒谎。
-  - en: I can't stand this heat.
-    zh: 这天热得我受不了。
+    - en: I can't stand waiting.
+      zh: 我最受不了等人。
+    - en: I can't stand it when people lie.
+      zh: 我受不了别人撒谎。
+    - en: I can't stand this heat.
+      zh: 这天热得我受不了。
 - number: 64
   phrase: I'm sick of ...
   spoken: I'm sick of this rain.
@@ -216,12 +216,12 @@
   situation: 同一件事反复太久，忍耐到了头。
   emotion: 带火气的牢骚。
   examples:
-  - en: I'm sick of eating noodles.
-    zh: 面条我都吃腻了。
-  - en: I'm sick of your excuses.
-    zh: 你的借口我听够了。
-  - en: I'm sick of being broke.
-    zh: 没钱的日子我过够了。
+    - en: I'm sick of eating noodles.
+      zh: 面条我都吃腻了。
+    - en: I'm sick of your excuses.
+      zh: 你的借口我听够了。
+    - en: I'm sick of being broke.
+      zh: 没钱的日子我过够了。
 - number: 65
   phrase: There's no way ...
   spoken: There's no way we'll finish today.
@@ -232,12 +232,12 @@
   situation: 断然否定一种推测，或坚决不肯做。
   emotion: 斩钉截铁。
   examples:
-  - en: There's no way she's fifty.
-    zh: 她不可能有五十岁。
-  - en: There's no way I'm eating that.
-    zh: 那东西我说什么也不吃。
-  - en: There's no way this will fit.
-    zh: 这肯定塞不进去。
+    - en: There's no way she's fifty.
+      zh: 她不可能有五十岁。
+    - en: There's no way I'm eating that.
+      zh: 那东西我说什么也不吃。
+    - en: There's no way this will fit.
+      zh: 这肯定塞不进去。
 - number: 66
   phrase: There's no point in ...
   spoken: There's no point in arguing.
@@ -248,12 +248,12 @@
   situation: 劝人停止徒劳的事，in 后接动名词。
   emotion: 冷静，也可能是灰心。
   examples:
-  - en: There's no point in waiting.
-    zh: 再等也没意义。
-  - en: There's no point in buying two.
-    zh: 没必要买两个。
-  - en: There's no point in worrying now.
-    zh: 现在担心也没用。
+    - en: There's no point in waiting.
+      zh: 再等也没意义。
+    - en: There's no point in buying two.
+      zh: 没必要买两个。
+    - en: There's no point in worrying now.
+      zh: 现在担心也没用。
 - number: 67
   phrase: Don't bother ...
   spoken: Don't bother cooking for me.
@@ -264,12 +264,12 @@
   situation: 告诉对方某事不必做，或做了没用。
   emotion: 省人麻烦，也可能冷冰冰。
   examples:
-  - en: Don't bother knocking.
-    zh: 不用敲门。
-  - en: Don't bother calling. They never answer.
-    zh: 别打了，他们从来不接。
-  - en: Don't bother with the dishes.
-    zh: 碗就别管了。
+    - en: Don't bother knocking.
+      zh: 不用敲门。
+    - en: Don't bother calling. They never answer.
+      zh: 别打了，他们从来不接。
+    - en: Don't bother with the dishes.
+      zh: 碗就别管了。
 - number: 68
   phrase: It's about time ...
   spoken: It's about time you got a haircut.
@@ -280,12 +280,12 @@
   situation: 催一件拖久了的事；从句动词用过去式。
   emotion: 等得不耐烦。
   examples:
-  - en: It's about time we left.
-    zh: 我们该走了。
-  - en: It's about time they fixed this road.
-    zh: 这条路早该修了。
-  - en: It's about time you showed up!
-    zh: 你可算来了！
+    - en: It's about time we left.
+      zh: 我们该走了。
+    - en: It's about time they fixed this road.
+      zh: 这条路早该修了。
+    - en: It's about time you showed up!
+      zh: 你可算来了！
 - number: 69
   phrase: Good thing ...
   spoken: Good thing we left early.
@@ -296,12 +296,12 @@
   situation: 躲过麻烦之后，回头肯定先前的做法。
   emotion: 庆幸，略有后怕。
   examples:
-  - en: Good thing you checked.
-    zh: 多亏你查了一下。
-  - en: Good thing I brought cash.
-    zh: 还好我带了现金。
-  - en: Good thing nobody was hurt.
-    zh: 幸好没人受伤。
+    - en: Good thing you checked.
+      zh: 多亏你查了一下。
+    - en: Good thing I brought cash.
+      zh: 还好我带了现金。
+    - en: Good thing nobody was hurt.
+      zh: 幸好没人受伤。
 - number: 70
   phrase: Too bad ...
   spoken: Too bad you can't come.
@@ -312,12 +312,12 @@
   situation: 惋惜小遗憾；对丧事太轻，单独硬说则是“那也没辙”。
   emotion: 淡淡的失望。
   examples:
-  - en: Too bad it's raining.
-    zh: 可惜下雨了。
-  - en: Too bad they don't have my size.
-    zh: 可惜没有我的尺码。
-  - en: Too bad we didn't meet sooner.
-    zh: 可惜我们没早点认识。
+    - en: Too bad it's raining.
+      zh: 可惜下雨了。
+    - en: Too bad they don't have my size.
+      zh: 可惜没有我的尺码。
+    - en: Too bad we didn't meet sooner.
+      zh: 可惜我们没早点认识。
 - number: 71
   phrase: You must be ...
   spoken: You must be exhausted.
@@ -328,12 +328,12 @@
   situation: 体会对方的感受，或初见时猜出对方身份。
   emotion: 善解人意。
   examples:
-  - en: You must be Tom's sister.
-    zh: 你就是汤姆的姐姐吧。
-  - en: You must be so proud.
-    zh: 你一定特别自豪。
-  - en: You must be joking.
-    zh: 你开玩笑的吧。
+    - en: You must be Tom's sister.
+      zh: 你就是汤姆的姐姐吧。
+    - en: You must be so proud.
+      zh: 你一定特别自豪。
+    - en: You must be joking.
+      zh: 你开玩笑的吧。
 - number: 72
   phrase: What makes you think ...?
   spoken: What makes you think I'm angry?
@@ -344,12 +344,12 @@
   situation: 想听理由，或不认同对方的假设。
   emotion: 可以好奇，也容易显得戒备。
   examples:
-  - en: What makes you think he's lying?
-    zh: 你为什么觉得他在撒谎？
-  - en: What makes you think it'll work?
-    zh: 你凭什么认为行得通？
-  - en: What makes you think I know?
-    zh: 你怎么就觉得我知道？
+    - en: What makes you think he's lying?
+      zh: 你为什么觉得他在撒谎？
+    - en: What makes you think it'll work?
+      zh: 你凭什么认为行得通？
+    - en: What makes you think I know?
+      zh: 你怎么就觉得我知道？
 - number: 73
   phrase: Do you happen to ...?
   spoken: Do you happen to have a pen?
@@ -360,12 +360,12 @@
   situation: 问对方没义务知道或拥有的东西。
   emotion: 不抱强求，答“没有”也无妨。
   examples:
-  - en: Do you happen to know her number?
-    zh: 你会不会正好知道她的电话？
-  - en: Do you happen to sell stamps?
-    zh: 请问你们卖邮票吗？
-  - en: Do you happen to remember his name?
-    zh: 你还记得他叫什么吗？
+    - en: Do you happen to know her number?
+      zh: 你会不会正好知道她的电话？
+    - en: Do you happen to sell stamps?
+      zh: 请问你们卖邮票吗？
+    - en: Do you happen to remember his name?
+      zh: 你还记得他叫什么吗？
 - number: 74
   phrase: I'm having trouble ...
   spoken: I'm having trouble hearing you.
@@ -376,12 +376,12 @@
   situation: 向客服或医生描述问题，直接跟动名词，不跟 to do。
   emotion: 就事论事，不怪任何人。
   examples:
-  - en: I'm having trouble sleeping.
-    zh: 我最近睡不好。
-  - en: I'm having trouble logging in.
-    zh: 我登录不上去。
-  - en: I'm having trouble with my phone.
-    zh: 我的手机出了点毛病。
+    - en: I'm having trouble sleeping.
+      zh: 我最近睡不好。
+    - en: I'm having trouble logging in.
+      zh: 我登录不上去。
+    - en: I'm having trouble with my phone.
+      zh: 我的手机出了点毛病。
 - number: 75
   phrase: I can't figure out ...
   spoken: I can't figure out how to open it.
@@ -392,9 +392,9 @@
   situation: 已经动过脑筋仍无答案，常接 how、why。
   emotion: 有些受挫。
   examples:
-  - en: I can't figure out what's wrong.
-    zh: 我找不出哪儿有问题。
-  - en: I can't figure out why she's upset.
-    zh: 我想不通她为什么不高兴。
-  - en: I can't figure out this map.
-    zh: 这地图我看不懂。
+    - en: I can't figure out what's wrong.
+      zh: 我找不出哪儿有问题。
+    - en: I can't figure out why she's upset.
+      zh: 我想不通她为什么不高兴。
+    - en: I can't figure out this map.
+      zh: 这地图我看不懂。

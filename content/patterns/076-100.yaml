@@ -8,12 +8,12 @@
   situation: 需要查证或考虑时用；不给期限容易被当成敷衍。
   emotion: 职业、稳妥。
   examples:
-  - en: I'll get back to you on that.
-    zh: 这事我回头答复你。
-  - en: I'll get back to you after lunch.
-    zh: 午饭后我回你。
-  - en: I'll get back to you as soon as I know.
-    zh: 一有消息我就告诉你。
+    - en: I'll get back to you on that.
+      zh: 这事我回头答复你。
+    - en: I'll get back to you after lunch.
+      zh: 午饭后我回你。
+    - en: I'll get back to you as soon as I know.
+      zh: 一有消息我就告诉你。
 - number: 77
   phrase: Keep an eye on ...
   spoken: Could you keep an eye on my bag?
@@ -24,12 +24,12 @@
   situation: 暂时托人看东西，或持续关注变化；eye 用单数。
   emotion: 信任，也可带警惕。
   examples:
-  - en: Keep an eye on the soup.
-    zh: 看着点汤。
-  - en: Keep an eye on the time.
-    zh: 注意着点时间。
-  - en: We should keep an eye on prices.
-    zh: 我们得盯着点价格。
+    - en: Keep an eye on the soup.
+      zh: 看着点汤。
+    - en: Keep an eye on the time.
+      zh: 注意着点时间。
+    - en: We should keep an eye on prices.
+      zh: 我们得盯着点价格。
 - number: 78
   phrase: If I were you, ...
   spoken: If I were you, I'd take the job.
@@ -40,12 +40,12 @@
   situation: 给朋友出主意，后半句配 I'd，不配 I'll。
   emotion: 设身处地，也略带过来人口吻。
   examples:
-  - en: If I were you, I'd apologize.
-    zh: 换了我就去道歉。
-  - en: If I were you, I'd wait a week.
-    zh: 我要是你，就再等一周。
-  - en: I wouldn't touch that if I were you.
-    zh: 我劝你别碰那个。
+    - en: If I were you, I'd apologize.
+      zh: 换了我就去道歉。
+    - en: If I were you, I'd wait a week.
+      zh: 我要是你，就再等一周。
+    - en: I wouldn't touch that if I were you.
+      zh: 我劝你别碰那个。
 - number: 79
   phrase: You might want to ...
   spoken: You might want to check the date.
@@ -56,12 +56,12 @@
   situation: 中文客气的“你最好”多该译成它；上司这么说通常就是要你照办。
   emotion: 委婉，给人留面子。
   examples:
-  - en: You might want to sit down for this.
-    zh: 这事你还是坐下听吧。
-  - en: You might want to bring a sweater.
-    zh: 建议你带件毛衣。
-  - en: You might want to reword that.
-    zh: 那句话不妨换个说法。
+    - en: You might want to sit down for this.
+      zh: 这事你还是坐下听吧。
+    - en: You might want to bring a sweater.
+      zh: 建议你带件毛衣。
+    - en: You might want to reword that.
+      zh: 那句话不妨换个说法。
 - number: 80
   phrase: Whatever you do, ...
   spoken: Whatever you do, don't look down.
@@ -72,12 +72,12 @@
   situation: 点出唯一不能犯的错，多接 don't。
   emotion: 紧张，也常故作夸张。
   examples:
-  - en: Whatever you do, don't tell Mom.
-    zh: 千万别告诉妈妈。
-  - en: Whatever you do, keep the receipt.
-    zh: 无论如何把小票留好。
-  - en: Whatever you do, don't mention his hair.
-    zh: 可千万别提他的头发。
+    - en: Whatever you do, don't tell Mom.
+      zh: 千万别告诉妈妈。
+    - en: Whatever you do, keep the receipt.
+      zh: 无论如何把小票留好。
+    - en: Whatever you do, don't mention his hair.
+      zh: 可千万别提他的头发。
 - number: 81
   phrase: We might as well ...
   spoken: We might as well walk.
@@ -88,12 +88,12 @@
   situation: 没有更好的选择，或顺便为之；别用来答应热情的邀请。
   emotion: 将就，顺水推舟。
   examples:
-  - en: We're here, so we might as well go in.
-    zh: 来都来了，进去吧。
-  - en: We might as well finish the cake.
-    zh: 索性把蛋糕吃完吧。
-  - en: Nobody's coming. We might as well go home.
-    zh: 没人来，不如回家算了。
+    - en: We're here, so we might as well go in.
+      zh: 来都来了，进去吧。
+    - en: We might as well finish the cake.
+      zh: 索性把蛋糕吃完吧。
+    - en: Nobody's coming. We might as well go home.
+      zh: 没人来，不如回家算了。
 - number: 82
   phrase: Now that ...
   spoken: Now that you're here, we can start.
@@ -104,12 +104,12 @@
   situation: 条件刚发生变化才用；一向如此的原因用 since。
   emotion: 翻开新一页的轻松。
   examples:
-  - en: Now that I'm retired, I travel a lot.
-    zh: 如今退休了，我常去旅行。
-  - en: Now that exams are over, let's celebrate.
-    zh: 既然考完了，庆祝一下吧。
-  - en: Now that you mention it, I am hungry.
-    zh: 你这么一说，我还真饿了。
+    - en: Now that I'm retired, I travel a lot.
+      zh: 如今退休了，我常去旅行。
+    - en: Now that exams are over, let's celebrate.
+      zh: 既然考完了，庆祝一下吧。
+    - en: Now that you mention it, I am hungry.
+      zh: 你这么一说，我还真饿了。
 - number: 83
   phrase: The more ..., the more ...
   spoken: The more I practice, the more I enjoy it.
@@ -120,12 +120,12 @@
   situation: 总结规律；每半句都得有自己的主语和动词。
   emotion: 有所体会，或越陷越深。
   examples:
-  - en: The more you buy, the more you save.
-    zh: 买得越多，省得越多。
-  - en: The more I learn, the more questions I have.
-    zh: 我学得越多，疑问越多。
-  - en: The more he explained, the more confused I got.
-    zh: 他越解释我越糊涂。
+    - en: The more you buy, the more you save.
+      zh: 买得越多，省得越多。
+    - en: The more I learn, the more questions I have.
+      zh: 我学得越多，疑问越多。
+    - en: The more he explained, the more confused I got.
+      zh: 他越解释我越糊涂。
 - number: 84
   phrase: As far as I know, ...
   spoken: As far as I know, it's free.
@@ -136,12 +136,12 @@
   situation: 提供可能不全的信息；不用它引出人人皆知的常识。
   emotion: 负责而有保留。
   examples:
-  - en: As far as I know, she still lives there.
-    zh: 据我所知她还住那儿。
-  - en: As far as I know, nothing's changed.
-    zh: 就我了解，没什么变化。
-  - en: The meeting's still on, as far as I know.
-    zh: 据我所知，会照常开。
+    - en: As far as I know, she still lives there.
+      zh: 据我所知她还住那儿。
+    - en: As far as I know, nothing's changed.
+      zh: 就我了解，没什么变化。
+    - en: The meeting's still on, as far as I know.
+      zh: 据我所知，会照常开。
 - number: 85
   phrase: When it comes to ...
   spoken: When it comes to cooking, I'm hopeless.
@@ -152,12 +152,12 @@
   situation: 圈定一个领域再下判断；该话题不必先被提过。
   emotion: 像在交底，很有把握。
   examples:
-  - en: When it comes to money, she's careful.
-    zh: 在钱上她很谨慎。
-  - en: When it comes to sleep, timing matters.
-    zh: 就睡眠而言，时间点很重要。
-  - en: He's the best when it comes to fixing bikes.
-    zh: 论修自行车，他最在行。
+    - en: When it comes to money, she's careful.
+      zh: 在钱上她很谨慎。
+    - en: When it comes to sleep, timing matters.
+      zh: 就睡眠而言，时间点很重要。
+    - en: He's the best when it comes to fixing bikes.
+      zh: 论修自行车，他最在行。
 - number: 86
   phrase: Believe it or not, ...
   spoken: Believe it or not, I've never flown.
@@ -168,12 +168,12 @@
   situation: 引出听着离奇的真事。
   emotion: 俏皮，等着看对方吃惊。
   examples:
-  - en: Believe it or not, he's seventy.
-    zh: 你可能不信，他七十了。
-  - en: Believe it or not, I made this myself.
-    zh: 想不到吧，这是我自己做的。
-  - en: Believe it or not, we met in an elevator.
-    zh: 说来难信，我们是在电梯里认识的。
+    - en: Believe it or not, he's seventy.
+      zh: 你可能不信，他七十了。
+    - en: Believe it or not, I made this myself.
+      zh: 想不到吧，这是我自己做的。
+    - en: Believe it or not, we met in an elevator.
+      zh: 说来难信，我们是在电梯里认识的。
 - number: 87
   phrase: I've been meaning to ...
   spoken: I've been meaning to call you.
@@ -184,12 +184,12 @@
   situation: 终于提起拖了很久的事。
   emotion: 有点不好意思。
   examples:
-  - en: I've been meaning to ask you something.
-    zh: 有件事我一直想问你。
-  - en: I've been meaning to fix that door.
-    zh: 那扇门我一直说要修。
-  - en: I've been meaning to thank you.
-    zh: 我早就想谢谢你了。
+    - en: I've been meaning to ask you something.
+      zh: 有件事我一直想问你。
+    - en: I've been meaning to fix that door.
+      zh: 那扇门我一直说要修。
+    - en: I've been meaning to thank you.
+      zh: 我早就想谢谢你了。
 - number: 88
   phrase: I've always wanted to ...
   spoken: I've always wanted to see Iceland.
@@ -200,12 +200,12 @@
   situation: 谈多年的梦想，或在圆梦那一刻说。
   emotion: 向往，眼里有光。
   examples:
-  - en: I've always wanted to play the piano.
-    zh: 我一直想学会弹钢琴。
-  - en: I've always wanted to meet you.
-    zh: 我一直想见您一面。
-  - en: I've always wanted to say that!
-    zh: 这句话我早就想说一回了！
+    - en: I've always wanted to play the piano.
+      zh: 我一直想学会弹钢琴。
+    - en: I've always wanted to meet you.
+      zh: 我一直想见您一面。
+    - en: I've always wanted to say that!
+      zh: 这句话我早就想说一回了！
 - number: 89
   phrase: I tend to ...
   spoken: I tend to talk too fast.
@@ -216,12 +216,12 @@
   situation: 面试谈性格、弱点，比 always 留余地。
   emotion: 有自知之明。
   examples:
-  - en: I tend to work better at night.
-    zh: 我往往晚上效率高。
-  - en: I tend to overthink things.
-    zh: 我容易想太多。
-  - en: I tend to forget names.
-    zh: 我老记不住人名。
+    - en: I tend to work better at night.
+      zh: 我往往晚上效率高。
+    - en: I tend to overthink things.
+      zh: 我容易想太多。
+    - en: I tend to forget names.
+      zh: 我老记不住人名。
 - number: 90
   phrase: I managed to ...
   spoken: I managed to get two tickets.
@@ -232,12 +232,12 @@
   situation: 强调克服困难且已成功，tried to 则不保证结果。
   emotion: 小得意；接蠢事就是自嘲。
   examples:
-  - en: I managed to catch the last train.
-    zh: 我总算赶上了末班车。
-  - en: I managed to stay awake.
-    zh: 我硬撑着没睡着。
-  - en: Somehow I managed to lose both keys.
-    zh: 我居然把两把钥匙都弄丢了。
+    - en: I managed to catch the last train.
+      zh: 我总算赶上了末班车。
+    - en: I managed to stay awake.
+      zh: 我硬撑着没睡着。
+    - en: Somehow I managed to lose both keys.
+      zh: 我居然把两把钥匙都弄丢了。
 - number: 91
   phrase: I can't afford to ...
   spoken: I can't afford to lose this job.
@@ -248,12 +248,12 @@
   situation: 说明时间、风险或费用不允许。
   emotion: 压力很大。
   examples:
-  - en: I can't afford to buy a house.
-    zh: 我买不起房。
-  - en: I can't afford to get sick now.
-    zh: 我现在可病不起。
-  - en: I can't afford to wait.
-    zh: 我等不起。
+    - en: I can't afford to buy a house.
+      zh: 我买不起房。
+    - en: I can't afford to get sick now.
+      zh: 我现在可病不起。
+    - en: I can't afford to wait.
+      zh: 我等不起。
 - number: 92
   phrase: I owe you ...
   spoken: I owe you an apology.
@@ -264,12 +264,12 @@
   situation: 承认该还、该谢或该解释。
   emotion: 诚恳，记着对方的好。
   examples:
-  - en: Thanks, I owe you one.
-    zh: 谢了，欠你个人情。
-  - en: I owe you twenty dollars.
-    zh: 我欠你二十美元。
-  - en: I owe you an explanation.
-    zh: 我得给你一个解释。
+    - en: Thanks, I owe you one.
+      zh: 谢了，欠你个人情。
+    - en: I owe you twenty dollars.
+      zh: 我欠你二十美元。
+    - en: I owe you an explanation.
+      zh: 我得给你一个解释。
 - number: 93
   phrase: '... is on me'
   spoken: Dinner is on me.
@@ -280,12 +280,12 @@
   situation: 请客或揽责；I invite you 并不表示你付钱。
   emotion: 豪爽、有担当。
   examples:
-  - en: The next round is on me.
-    zh: 下一轮我请。
-  - en: Put your wallet away. This is on me.
-    zh: 钱包收起来，这回我来。
-  - en: That mistake is on me.
-    zh: 那个错怪我。
+    - en: The next round is on me.
+      zh: 下一轮我请。
+    - en: Put your wallet away. This is on me.
+      zh: 钱包收起来，这回我来。
+    - en: That mistake is on me.
+      zh: 那个错怪我。
 - number: 94
   phrase: What's the deal with ...?
   spoken: What's the deal with this traffic?
@@ -296,12 +296,12 @@
   situation: 打听反常现象的内情，很口语，脱口秀常用。
   emotion: 纳闷加吐槽。
   examples:
-  - en: What's the deal with those two?
-    zh: 那两个人什么情况？
-  - en: What's the deal with the new rules?
-    zh: 新规定是怎么回事？
-  - en: What's the deal with your hat?
-    zh: 你这帽子是什么名堂？
+    - en: What's the deal with those two?
+      zh: 那两个人什么情况？
+    - en: What's the deal with the new rules?
+      zh: 新规定是怎么回事？
+    - en: What's the deal with your hat?
+      zh: 你这帽子是什么名堂？
 - number: 95
   phrase: I'm all for ...
   spoken: I'm all for saving money.
@@ -312,12 +312,12 @@
   situation: 表态支持，也常先赞成原则再反对具体做法。
   emotion: 热心，或先礼后兵。
   examples:
-  - en: I'm all for a shorter week.
-    zh: 少上几天班我举双手赞成。
-  - en: I'm all for honesty, but that was rude.
-    zh: 我赞成说实话，可那样太无礼了。
-  - en: If it helps, I'm all for it.
-    zh: 只要有用，我全力支持。
+    - en: I'm all for a shorter week.
+      zh: 少上几天班我举双手赞成。
+    - en: I'm all for honesty, but that was rude.
+      zh: 我赞成说实话，可那样太无礼了。
+    - en: If it helps, I'm all for it.
+      zh: 只要有用，我全力支持。
 - number: 96
   phrase: It's not that ..., it's just ...
   spoken: It's not that I don't like it, it's just too big.
@@ -328,12 +328,12 @@
   situation: 拒绝时怕对方往坏处想，于是给出较轻的原因。
   emotion: 小心照顾对方感受。
   examples:
-  - en: It's not that I'm bored, it's just late.
-    zh: 不是我觉得无聊，只是太晚了。
-  - en: It's not that it's hard, it's just slow.
-    zh: 倒不是难，就是慢。
-  - en: It's not that I don't trust you, it's just a rule.
-    zh: 不是信不过你，这只是规定。
+    - en: It's not that I'm bored, it's just late.
+      zh: 不是我觉得无聊，只是太晚了。
+    - en: It's not that it's hard, it's just slow.
+      zh: 倒不是难，就是慢。
+    - en: It's not that I don't trust you, it's just a rule.
+      zh: 不是信不过你，这只是规定。
 - number: 97
   phrase: It's not like ...
   spoken: It's not like we're in a hurry.
@@ -344,12 +344,12 @@
   situation: 认为别人小题大做时用，相当于“又不、又没”。
   emotion: 不以为然，或替自己辩白。
   examples:
-  - en: It's not like I did it on purpose.
-    zh: 我又不是故意的。
-  - en: It's not like it's the end of the world.
-    zh: 天又没塌下来。
-  - en: It's not like he'll notice.
-    zh: 反正他也不会发现。
+    - en: It's not like I did it on purpose.
+      zh: 我又不是故意的。
+    - en: It's not like it's the end of the world.
+      zh: 天又没塌下来。
+    - en: It's not like he'll notice.
+      zh: 反正他也不会发现。
 - number: 98
   phrase: No matter how ...
   spoken: No matter how hard I try, I'm always late.
@@ -360,12 +360,12 @@
   situation: 形容词须紧跟 how；后半句别照中文加 but。
   emotion: 执着，或无可奈何。
   examples:
-  - en: Call me, no matter how late it is.
-    zh: 多晚都给我打电话。
-  - en: No matter how much he eats, he stays thin.
-    zh: 他怎么吃都不胖。
-  - en: No matter how you look at it, it's unfair.
-    zh: 怎么看这都不公平。
+    - en: Call me, no matter how late it is.
+      zh: 多晚都给我打电话。
+    - en: No matter how much he eats, he stays thin.
+      zh: 他怎么吃都不胖。
+    - en: No matter how you look at it, it's unfair.
+      zh: 怎么看这都不公平。
 - number: 99
   phrase: Every now and then, ...
   spoken: Every now and then, I miss my hometown.
@@ -376,12 +376,12 @@
   situation: 说不规律、不频繁的事，别被 every 骗成“经常”。
   emotion: 悠闲，略带怀想。
   examples:
-  - en: Every now and then, we eat out.
-    zh: 我们隔三差五出去吃一顿。
-  - en: Every now and then, he says something wise.
-    zh: 他偶尔也会说句有道理的话。
-  - en: Stir it every now and then.
-    zh: 时不时搅一下。
+    - en: Every now and then, we eat out.
+      zh: 我们隔三差五出去吃一顿。
+    - en: Every now and then, he says something wise.
+      zh: 他偶尔也会说句有道理的话。
+    - en: Stir it every now and then.
+      zh: 时不时搅一下。
 - number: 100
   phrase: On second thought, ...
   spoken: On second thought, I'll have tea.
@@ -392,9 +392,9 @@
   situation: 当场改主意；英式常说 thoughts。
   emotion: 轻巧地反悔。
   examples:
-  - en: On second thought, let's stay home.
-    zh: 转念一想，还是待在家吧。
-  - en: On second thought, don't send it.
-    zh: 算了，还是别发了。
-  - en: On second thought, you may be right.
-    zh: 再一想，你也许是对的。
+    - en: On second thought, let's stay home.
+      zh: 转念一想，还是待在家吧。
+    - en: On second thought, don't send it.
+      zh: 算了，还是别发了。
+    - en: On second thought, you may be right.
+      zh: 再一想，你也许是对的。

@@ -8,12 +8,12 @@
   situation: 谈话中补充刚意识到的事实，并不是改主意。
   emotion: 若有所悟。
   examples:
-  - en: Come to think of it, she did look pale.
-    zh: 回想起来，她脸色确实不好。
-  - en: Come to think of it, I never paid.
-    zh: 这么一想，我还没付钱。
-  - en: Come to think of it, we've met before.
-    zh: 细想起来，我们见过。
+    - en: Come to think of it, she did look pale.
+      zh: 回想起来，她脸色确实不好。
+    - en: Come to think of it, I never paid.
+      zh: 这么一想，我还没付钱。
+    - en: Come to think of it, we've met before.
+      zh: 细想起来，我们见过。
 - number: 102
   phrase: If you ask me, ...
   spoken: If you ask me, it's too expensive.
@@ -24,12 +24,12 @@
   situation: 主动发表个人意见，多半带批评。
   emotion: 直率，有点自以为是。
   examples:
-  - en: If you ask me, he's hiding something.
-    zh: 依我看，他有事瞒着。
-  - en: If you ask me, the book was better.
-    zh: 要我说，还是原著好。
-  - en: It's a waste of time, if you ask me.
-    zh: 我看这就是浪费时间。
+    - en: If you ask me, he's hiding something.
+      zh: 依我看，他有事瞒着。
+    - en: If you ask me, the book was better.
+      zh: 要我说，还是原著好。
+    - en: It's a waste of time, if you ask me.
+      zh: 我看这就是浪费时间。
 - number: 103
   phrase: To be fair, ...
   spoken: To be fair, she did warn us.
@@ -40,12 +40,12 @@
   situation: 一通批评之后替被批的一方说一句。
   emotion: 讲道理，缓和气氛。
   examples:
-  - en: To be fair, it's his first day.
-    zh: 平心而论，他才第一天上班。
-  - en: To be fair, the food was good.
-    zh: 公道地说，菜还是不错的。
-  - en: To be fair, I was late too.
-    zh: 话说回来，我也迟到了。
+    - en: To be fair, it's his first day.
+      zh: 平心而论，他才第一天上班。
+    - en: To be fair, the food was good.
+      zh: 公道地说，菜还是不错的。
+    - en: To be fair, I was late too.
+      zh: 话说回来，我也迟到了。
 - number: 104
   phrase: Don't get me wrong, ...
   spoken: Don't get me wrong, I love my job.
@@ -56,12 +56,12 @@
   situation: 抱怨前后声明自己并非全盘否定。
   emotion: 急于表明善意。
   examples:
-  - en: Don't get me wrong, he's a great guy.
-    zh: 别误会，他人很好。
-  - en: Don't get me wrong, I'm grateful.
-    zh: 别误会，我是很感激的。
-  - en: Don't get me wrong, I like kids, just not at six a.m.
-    zh: 别误会，我喜欢孩子，但早上六点除外。
+    - en: Don't get me wrong, he's a great guy.
+      zh: 别误会，他人很好。
+    - en: Don't get me wrong, I'm grateful.
+      zh: 别误会，我是很感激的。
+    - en: Don't get me wrong, I like kids, just not at six a.m.
+      zh: 别误会，我喜欢孩子，但早上六点除外。
 - number: 105
   phrase: No offense, but ...
   spoken: No offense, but you look awful.
@@ -72,12 +72,12 @@
   situation: 只宜对熟人用；对方不介意会答 None taken。
   emotion: 心直口快。
   examples:
-  - en: No offense, but you can't sing.
-    zh: 别见怪，你唱歌真不行。
-  - en: No offense, but I'd rather go alone.
-    zh: 别介意，我想自己去。
-  - en: No offense, but that's a terrible idea.
-    zh: 恕我直言，这主意糟透了。
+    - en: No offense, but you can't sing.
+      zh: 别见怪，你唱歌真不行。
+    - en: No offense, but I'd rather go alone.
+      zh: 别介意，我想自己去。
+    - en: No offense, but that's a terrible idea.
+      zh: 恕我直言，这主意糟透了。
 - number: 106
   phrase: I hate to break it to you, but ...
   spoken: I hate to break it to you, but it's Monday.
@@ -88,12 +88,12 @@
   situation: 戳破对方的美好误会。
   emotion: 半同情半打趣，真正的噩耗不这么说。
   examples:
-  - en: I hate to break it to you, but that's fake.
-    zh: 不忍心告诉你，那是假货。
-  - en: I hate to break it to you, but we're lost.
-    zh: 说了你别急，我们迷路了。
-  - en: I hate to break it to you, but she's married.
-    zh: 得给你泼盆冷水，她结婚了。
+    - en: I hate to break it to you, but that's fake.
+      zh: 不忍心告诉你，那是假货。
+    - en: I hate to break it to you, but we're lost.
+      zh: 说了你别急，我们迷路了。
+    - en: I hate to break it to you, but she's married.
+      zh: 得给你泼盆冷水，她结婚了。
 - number: 107
   phrase: Correct me if I'm wrong, but ...
   spoken: Correct me if I'm wrong, but isn't that my coat?
@@ -104,12 +104,12 @@
   situation: 会议上核对事实，或客气地指出矛盾。
   emotion: 表面谦虚，绵里藏针。
   examples:
-  - en: Correct me if I'm wrong, but we agreed on ten.
-    zh: 我没记错的话，说好的是十点。
-  - en: Correct me if I'm wrong, but you started as a nurse.
-    zh: 如果我没说错，您最初是护士。
-  - en: Correct me if I'm wrong, but it's your turn.
-    zh: 要是我没弄错，该你了。
+    - en: Correct me if I'm wrong, but we agreed on ten.
+      zh: 我没记错的话，说好的是十点。
+    - en: Correct me if I'm wrong, but you started as a nurse.
+      zh: 如果我没说错，您最初是护士。
+    - en: Correct me if I'm wrong, but it's your turn.
+      zh: 要是我没弄错，该你了。
 - number: 108
   phrase: Just so you know, ...
   spoken: Just so you know, I'll be late.
@@ -120,12 +120,12 @@
   situation: 提前知会，免得对方措手不及。
   emotion: 通常是好意，说硬了像示威。
   examples:
-  - en: Just so you know, we close at nine.
-    zh: 提醒一下，我们九点关门。
-  - en: Just so you know, it's quite spicy.
-    zh: 先说一声，这个挺辣。
-  - en: Just so you know, it wasn't my idea.
-    zh: 声明一下，这不是我的主意。
+    - en: Just so you know, we close at nine.
+      zh: 提醒一下，我们九点关门。
+    - en: Just so you know, it's quite spicy.
+      zh: 先说一声，这个挺辣。
+    - en: Just so you know, it wasn't my idea.
+      zh: 声明一下，这不是我的主意。
 - number: 109
   phrase: Between you and me, ...
   spoken: Between you and me, I'm leaving next month.
@@ -136,12 +136,12 @@
   situation: 透露秘密或不便公开的看法。
   emotion: 亲近，有点神秘。
   examples:
-  - en: Between you and me, he's not ready.
-    zh: 咱俩私下说，他还不够格。
-  - en: Between you and me, I bought the cake.
-    zh: 悄悄告诉你，蛋糕是买的。
-  - en: Let's keep this between you and me.
-    zh: 这事就你知我知。
+    - en: Between you and me, he's not ready.
+      zh: 咱俩私下说，他还不够格。
+    - en: Between you and me, I bought the cake.
+      zh: 悄悄告诉你，蛋糕是买的。
+    - en: Let's keep this between you and me.
+      zh: 这事就你知我知。
 - number: 110
   phrase: Long story short, ...
   spoken: Long story short, we missed the flight.
@@ -152,12 +152,12 @@
   situation: 跳过曲折经过；后面最好真的只剩一句。
   emotion: 干脆，常有一言难尽之感。
   examples:
-  - en: Long story short, I got fired.
-    zh: 简单说，我被开除了。
-  - en: Long story short, we have a dog now.
-    zh: 总之，我们现在有条狗了。
-  - en: Long story short, she said yes.
-    zh: 长话短说，她答应了。
+    - en: Long story short, I got fired.
+      zh: 简单说，我被开除了。
+    - en: Long story short, we have a dog now.
+      zh: 总之，我们现在有条狗了。
+    - en: Long story short, she said yes.
+      zh: 长话短说，她答应了。
 - number: 111
   phrase: At the end of the day, ...
   spoken: At the end of the day, it's your life.
@@ -168,12 +168,12 @@
   situation: 各方面都谈过后点出最要紧的；访谈常见，用多了显得套话。
   emotion: 看开了，准备收尾。
   examples:
-  - en: At the end of the day, it's just a game.
-    zh: 说到底只是场比赛。
-  - en: At the end of the day, someone has to pay.
-    zh: 归根结底总得有人买单。
-  - en: At the end of the day, we're family.
-    zh: 再怎么说我们是一家人。
+    - en: At the end of the day, it's just a game.
+      zh: 说到底只是场比赛。
+    - en: At the end of the day, someone has to pay.
+      zh: 归根结底总得有人买单。
+    - en: At the end of the day, we're family.
+      zh: 再怎么说我们是一家人。
 - number: 112
   phrase: That said, ...
   spoken: That said, I'd still recommend it.
@@ -184,12 +184,12 @@
   situation: 评论时补上相反的一面，比 but 更从容。
   emotion: 持平，经过考虑。
   examples:
-  - en: It's small. That said, it's cozy.
-    zh: 地方小，不过挺温馨。
-  - en: I love it here. That said, winters are hard.
-    zh: 我喜欢这里，话虽如此，冬天很难熬。
-  - en: It's risky. That said, we should try.
-    zh: 有风险，但还是该试试。
+    - en: It's small. That said, it's cozy.
+      zh: 地方小，不过挺温馨。
+    - en: I love it here. That said, winters are hard.
+      zh: 我喜欢这里，话虽如此，冬天很难熬。
+    - en: It's risky. That said, we should try.
+      zh: 有风险，但还是该试试。
 - number: 113
   phrase: For some reason, ...
   spoken: For some reason, cats love me.
@@ -200,12 +200,12 @@
   situation: 描述解释不了的事；不是“由于某些不便说的原因”。
   emotion: 莫名其妙。
   examples:
-  - en: For some reason, it won't start.
-    zh: 不知怎么就是打不着火。
-  - en: For some reason, I woke up at four.
-    zh: 不知怎的，我四点就醒了。
-  - en: For some reason, I thought you were taller.
-    zh: 不知为何，我以为你更高些。
+    - en: For some reason, it won't start.
+      zh: 不知怎么就是打不着火。
+    - en: For some reason, I woke up at four.
+      zh: 不知怎的，我四点就醒了。
+    - en: For some reason, I thought you were taller.
+      zh: 不知为何，我以为你更高些。
 - number: 114
   phrase: Chances are ...
   spoken: Chances are he's still asleep.
@@ -216,12 +216,12 @@
   situation: 按常理推断；前面不必加 the。
   emotion: 心里有七八成把握。
   examples:
-  - en: Chances are you've heard this song.
-    zh: 这首歌你八成听过。
-  - en: Chances are it'll be sold out.
-    zh: 很可能已经卖完了。
-  - en: If it's that cheap, chances are it's fake.
-    zh: 那么便宜，多半是假的。
+    - en: Chances are you've heard this song.
+      zh: 这首歌你八成听过。
+    - en: Chances are it'll be sold out.
+      zh: 很可能已经卖完了。
+    - en: If it's that cheap, chances are it's fake.
+      zh: 那么便宜，多半是假的。
 - number: 115
   phrase: You never know ...
   spoken: You never know who you'll meet.
@@ -232,12 +232,12 @@
   situation: 鼓励人试试，或劝人有备无患。
   emotion: 对未知抱着希望。
   examples:
-  - en: You never know what might happen.
-    zh: 谁知道会发生什么呢。
-  - en: Keep it. You never know when you'll need it.
-    zh: 留着吧，指不定哪天用得上。
-  - en: You never know until you try.
-    zh: 不试怎么知道。
+    - en: You never know what might happen.
+      zh: 谁知道会发生什么呢。
+    - en: Keep it. You never know when you'll need it.
+      zh: 留着吧，指不定哪天用得上。
+    - en: You never know until you try.
+      zh: 不试怎么知道。
 - number: 116
   phrase: It doesn't hurt to ...
   spoken: It doesn't hurt to ask.
@@ -248,12 +248,12 @@
   situation: 劝犹豫的人做件成本很低的事。
   emotion: 轻松的鼓励。
   examples:
-  - en: It doesn't hurt to check.
-    zh: 查一下总没错。
-  - en: It doesn't hurt to be early.
-    zh: 早点到没坏处。
-  - en: It doesn't hurt to have a backup plan.
-    zh: 有个备用方案总是好的。
+    - en: It doesn't hurt to check.
+      zh: 查一下总没错。
+    - en: It doesn't hurt to be early.
+      zh: 早点到没坏处。
+    - en: It doesn't hurt to have a backup plan.
+      zh: 有个备用方案总是好的。
 - number: 117
   phrase: The last thing I want is ...
   spoken: The last thing I want is a fight.
@@ -264,12 +264,12 @@
   situation: 说明自己极力想避免的局面。
   emotion: 恳切，有时是烦到极点。
   examples:
-  - en: The last thing I want is to hurt you.
-    zh: 我最不愿意的就是伤害你。
-  - en: The last thing I want is another meeting.
-    zh: 我可不想再开会了。
-  - en: The last thing I want is for you to worry.
-    zh: 我最怕让你担心。
+    - en: The last thing I want is to hurt you.
+      zh: 我最不愿意的就是伤害你。
+    - en: The last thing I want is another meeting.
+      zh: 我可不想再开会了。
+    - en: The last thing I want is for you to worry.
+      zh: 我最怕让你担心。
 - number: 118
   phrase: The least I can do is ...
   spoken: The least I can do is drive you home.
@@ -280,12 +280,12 @@
   situation: 受了恩惠或添了麻烦后主动回报。
   emotion: 感激，过意不去。
   examples:
-  - en: The least I can do is buy you lunch.
-    zh: 我怎么也得请你吃顿午饭。
-  - en: The least I can do is wash up.
-    zh: 起码让我把碗洗了。
-  - en: The least I can do is pay for the repair.
-    zh: 至少修理费得我出。
+    - en: The least I can do is buy you lunch.
+      zh: 我怎么也得请你吃顿午饭。
+    - en: The least I can do is wash up.
+      zh: 起码让我把碗洗了。
+    - en: The least I can do is pay for the repair.
+      zh: 至少修理费得我出。
 - number: 119
   phrase: '... has nothing to do with ...'
   spoken: This has nothing to do with money.
@@ -296,12 +296,12 @@
   situation: 否认因果或牵连；接 you 时可能像“不关你事”。
   emotion: 坚决撇清。
   examples:
-  - en: Age has nothing to do with it.
-    zh: 这和年龄无关。
-  - en: My leaving has nothing to do with you.
-    zh: 我离开不是因为你。
-  - en: The title has nothing to do with the story.
-    zh: 标题跟故事毫不相干。
+    - en: Age has nothing to do with it.
+      zh: 这和年龄无关。
+    - en: My leaving has nothing to do with you.
+      zh: 我离开不是因为你。
+    - en: The title has nothing to do with the story.
+      zh: 标题跟故事毫不相干。
 - number: 120
   phrase: It makes no difference ...
   spoken: It makes no difference to me.
@@ -312,12 +312,12 @@
   situation: 表示哪个都行，或某因素不起作用。
   emotion: 无所谓，有时是灰心。
   examples:
-  - en: It makes no difference where we sit.
-    zh: 坐哪儿都一样。
-  - en: It makes no difference what I say.
-    zh: 我说什么都没用。
-  - en: It makes no difference if you pay cash.
-    zh: 付现金也没区别。
+    - en: It makes no difference where we sit.
+      zh: 坐哪儿都一样。
+    - en: It makes no difference what I say.
+      zh: 我说什么都没用。
+    - en: It makes no difference if you pay cash.
+      zh: 付现金也没区别。
 - number: 121
   phrase: It makes sense to ...
   spoken: It makes sense to book early.
@@ -328,12 +328,12 @@
   situation: 根据事实提方案；主语用 it，不说 I make sense。
   emotion: 理性，不带个人好恶。
   examples:
-  - en: It makes sense to share a taxi.
-    zh: 拼车比较划算。
-  - en: It makes sense to start small.
-    zh: 从小处做起是对的。
-  - en: It makes sense to rent for now.
-    zh: 眼下租房更合理。
+    - en: It makes sense to share a taxi.
+      zh: 拼车比较划算。
+    - en: It makes sense to start small.
+      zh: 从小处做起是对的。
+    - en: It makes sense to rent for now.
+      zh: 眼下租房更合理。
 - number: 122
   phrase: I can tell ...
   spoken: I can tell you're nervous.
@@ -344,12 +344,12 @@
   situation: 从表情、声音等细节看出实情。
   emotion: 敏锐，常含关心。
   examples:
-  - en: I can tell you've been practicing.
-    zh: 看得出你一直在练。
-  - en: I can tell something's wrong.
-    zh: 我感觉得出不对劲。
-  - en: I can tell by your accent.
-    zh: 听你口音就知道。
+    - en: I can tell you've been practicing.
+      zh: 看得出你一直在练。
+    - en: I can tell something's wrong.
+      zh: 我感觉得出不对劲。
+    - en: I can tell by your accent.
+      zh: 听你口音就知道。
 - number: 123
   phrase: I have a feeling ...
   spoken: I have a feeling you'll like her.
@@ -360,12 +360,12 @@
   situation: 没证据却想预测时用。
   emotion: 隐约的期待或不安。
   examples:
-  - en: I have a feeling we're being watched.
-    zh: 我总觉得有人盯着我们。
-  - en: I have a feeling this won't be easy.
-    zh: 我预感这事不容易。
-  - en: I have a feeling he knows.
-    zh: 我觉得他已经知道了。
+    - en: I have a feeling we're being watched.
+      zh: 我总觉得有人盯着我们。
+    - en: I have a feeling this won't be easy.
+      zh: 我预感这事不容易。
+    - en: I have a feeling he knows.
+      zh: 我觉得他已经知道了。
 - number: 124
   phrase: I could have sworn ...
   spoken: I could have sworn I left it here.
@@ -376,12 +376,12 @@
   situation: 记忆与眼前情况对不上时说。
   emotion: 纳闷，开始怀疑自己。
   examples:
-  - en: I could have sworn it was Tuesday.
-    zh: 我明明记得是周二。
-  - en: I could have sworn I heard a knock.
-    zh: 我分明听见有人敲门。
-  - en: I could have sworn I locked it.
-    zh: 我记得清清楚楚锁了的。
+    - en: I could have sworn it was Tuesday.
+      zh: 我明明记得是周二。
+    - en: I could have sworn I heard a knock.
+      zh: 我分明听见有人敲门。
+    - en: I could have sworn I locked it.
+      zh: 我记得清清楚楚锁了的。
 - number: 125
   phrase: It never occurred to me ...
   spoken: It never occurred to me to ask.
@@ -392,9 +392,9 @@
   situation: 承认自己有盲点，接 to do 或从句。
   emotion: 惊讶，略觉惭愧。
   examples:
-  - en: It never occurred to me that she was shy.
-    zh: 我从没想到她是害羞。
-  - en: It never occurred to me to quit.
-    zh: 我从没动过放弃的念头。
-  - en: It never occurred to me that it could be free.
-    zh: 我根本没想到它会是免费的。
+    - en: It never occurred to me that she was shy.
+      zh: 我从没想到她是害羞。
+    - en: It never occurred to me to quit.
+      zh: 我从没动过放弃的念头。
+    - en: It never occurred to me that it could be free.
+      zh: 我根本没想到它会是免费的。

@@ -8,12 +8,12 @@
   situation: 学开车、用软件等靠练习的技能。
   emotion: 初见成效的开心。
   examples:
-  - en: I'm getting the hang of driving.
-    zh: 我开车渐渐上手了。
-  - en: I'm getting the hang of the new system.
-    zh: 新系统我快用顺了。
-  - en: I think I'm getting the hang of chopsticks.
-    zh: 我好像快学会用筷子了。
+    - en: I'm getting the hang of driving.
+      zh: 我开车渐渐上手了。
+    - en: I'm getting the hang of the new system.
+      zh: 新系统我快用顺了。
+    - en: I think I'm getting the hang of chopsticks.
+      zh: 我好像快学会用筷子了。
 - number: 127
   phrase: I'm torn between ... and ...
   spoken: I'm torn between the red and the blue.
@@ -24,12 +24,12 @@
   situation: 两个选项都有吸引力；中间用 and，不用 or。
   emotion: 纠结。
   examples:
-  - en: I'm torn between staying and leaving.
-    zh: 是走是留，我很纠结。
-  - en: I'm torn between law and medicine.
-    zh: 学法还是学医，我定不下来。
-  - en: I'm torn between laughing and crying.
-    zh: 我真是哭笑不得。
+    - en: I'm torn between staying and leaving.
+      zh: 是走是留，我很纠结。
+    - en: I'm torn between law and medicine.
+      zh: 学法还是学医，我定不下来。
+    - en: I'm torn between laughing and crying.
+      zh: 我真是哭笑不得。
 - number: 128
   phrase: I'm tempted to ...
   spoken: I'm tempted to buy both.
@@ -40,12 +40,12 @@
   situation: 说出一时冲动，不代表真会行动。
   emotion: 心痒，带点调皮。
   examples:
-  - en: I'm tempted to call in sick.
-    zh: 我真想请个病假算了。
-  - en: I'm tempted to say yes.
-    zh: 我有点想答应。
-  - en: I'm tempted to read the ending first.
-    zh: 我忍不住想先看结局。
+    - en: I'm tempted to call in sick.
+      zh: 我真想请个病假算了。
+    - en: I'm tempted to say yes.
+      zh: 我有点想答应。
+    - en: I'm tempted to read the ending first.
+      zh: 我忍不住想先看结局。
 - number: 129
   phrase: I'm stuck with ...
   spoken: I'm stuck with the night shift.
@@ -56,12 +56,12 @@
   situation: 抱怨摊上的差事或东西；被难题卡住是 stuck on。
   emotion: 自认倒霉。
   examples:
-  - en: I'm stuck with the bill.
-    zh: 账单甩给我了。
-  - en: I'm stuck with this phone for another year.
-    zh: 这手机我还得凑合用一年。
-  - en: I guess I'm stuck with you.
-    zh: 看来我是甩不掉你了。
+    - en: I'm stuck with the bill.
+      zh: 账单甩给我了。
+    - en: I'm stuck with this phone for another year.
+      zh: 这手机我还得凑合用一年。
+    - en: I guess I'm stuck with you.
+      zh: 看来我是甩不掉你了。
 - number: 130
   phrase: I can't get over ...
   spoken: I can't get over how quiet it is.
@@ -72,12 +72,12 @@
   situation: 惊叹某事；接人时则是分手后放不下。
   emotion: 余震未消。
   examples:
-  - en: I can't get over how much you've grown.
-    zh: 你长这么高了，我都不敢认。
-  - en: I can't get over the price.
-    zh: 这价钱我到现在都没缓过来。
-  - en: I can't get over her.
-    zh: 我忘不了她。
+    - en: I can't get over how much you've grown.
+      zh: 你长这么高了，我都不敢认。
+    - en: I can't get over the price.
+      zh: 这价钱我到现在都没缓过来。
+    - en: I can't get over her.
+      zh: 我忘不了她。
 - number: 131
   phrase: I can't get enough of ...
   spoken: I can't get enough of this song.
@@ -88,12 +88,12 @@
   situation: 热情推荐正着迷的食物、节目。
   emotion: 上瘾般的喜爱。
   examples:
-  - en: I can't get enough of these dumplings.
-    zh: 这饺子我怎么都吃不够。
-  - en: I can't get enough of that show.
-    zh: 那部剧我看上瘾了。
-  - en: I can't get enough of this view.
-    zh: 这景色我看不够。
+    - en: I can't get enough of these dumplings.
+      zh: 这饺子我怎么都吃不够。
+    - en: I can't get enough of that show.
+      zh: 那部剧我看上瘾了。
+    - en: I can't get enough of this view.
+      zh: 这景色我看不够。
 - number: 132
   phrase: I don't blame you for ...
   spoken: I don't blame you for being upset.
@@ -104,12 +104,12 @@
   situation: 认同对方的反应，即使事情与你无关。
   emotion: 理解、站在对方一边。
   examples:
-  - en: I don't blame you for leaving.
-    zh: 你要走，我完全理解。
-  - en: I don't blame you for asking.
-    zh: 你这么问也正常。
-  - en: I don't blame you for the accident.
-    zh: 那场事故我不怪你。
+    - en: I don't blame you for leaving.
+      zh: 你要走，我完全理解。
+    - en: I don't blame you for asking.
+      zh: 你这么问也正常。
+    - en: I don't blame you for the accident.
+      zh: 那场事故我不怪你。
 - number: 133
   phrase: I'd appreciate it if ...
   spoken: I'd appreciate it if you kept this quiet.
@@ -120,12 +120,12 @@
   situation: 正式提要求，也用于克制地表达不满。
   emotion: 礼貌而严肃。
   examples:
-  - en: I'd appreciate it if you could reply today.
-    zh: 如能今天回复，不胜感激。
-  - en: I'd appreciate it if you knocked.
-    zh: 麻烦你以后先敲门。
-  - en: I'd appreciate it if you didn't park here.
-    zh: 请不要把车停在这里。
+    - en: I'd appreciate it if you could reply today.
+      zh: 如能今天回复，不胜感激。
+    - en: I'd appreciate it if you knocked.
+      zh: 麻烦你以后先敲门。
+    - en: I'd appreciate it if you didn't park here.
+      zh: 请不要把车停在这里。
 - number: 134
   phrase: Is there any chance ...?
   spoken: Is there any chance I could switch seats?
@@ -136,12 +136,12 @@
   situation: 请求通融或额外照顾。
   emotion: 姿态放低，碰碰运气。
   examples:
-  - en: Is there any chance you're free tonight?
-    zh: 你今晚有可能有空吗？
-  - en: Is there any chance of a discount?
-    zh: 能不能给点优惠？
-  - en: Is there any chance we could check in early?
-    zh: 我们能不能提前入住？
+    - en: Is there any chance you're free tonight?
+      zh: 你今晚有可能有空吗？
+    - en: Is there any chance of a discount?
+      zh: 能不能给点优惠？
+    - en: Is there any chance we could check in early?
+      zh: 我们能不能提前入住？
 - number: 135
   phrase: While you're at it, ...
   spoken: While you're at it, get me one too.
@@ -152,12 +152,12 @@
   situation: 在对方已要做的事上再添一件。
   emotion: 熟不拘礼，也可讽刺人要求太多。
   examples:
-  - en: While you're at it, take out the trash.
-    zh: 顺手把垃圾倒了。
-  - en: Check the tires while you're at it.
-    zh: 顺便检查一下轮胎。
-  - en: Why not take my car while you're at it?
-    zh: 你怎么不干脆把我的车也开走？
+    - en: While you're at it, take out the trash.
+      zh: 顺手把垃圾倒了。
+    - en: Check the tires while you're at it.
+      zh: 顺便检查一下轮胎。
+    - en: Why not take my car while you're at it?
+      zh: 你怎么不干脆把我的车也开走？
 - number: 136
   phrase: Since when ...?
   spoken: Since when do you drink coffee?
@@ -168,12 +168,12 @@
   situation: 发现对方一反常态；真问时长用 How long。
   emotion: 惊讶、调侃或不服。
   examples:
-  - en: Since when are you an expert?
-    zh: 你什么时候成专家了？
-  - en: Since when is that a crime?
-    zh: 这什么时候也算犯法了？
-  - en: Since when do we pay for water?
-    zh: 水什么时候也要收钱了？
+    - en: Since when are you an expert?
+      zh: 你什么时候成专家了？
+    - en: Since when is that a crime?
+      zh: 这什么时候也算犯法了？
+    - en: Since when do we pay for water?
+      zh: 水什么时候也要收钱了？
 - number: 137
   phrase: What on earth ...?
   spoken: What on earth are you doing?
@@ -184,12 +184,12 @@
   situation: 见到匪夷所思的事；不算粗话。
   emotion: 震惊，可能带恼火。
   examples:
-  - en: What on earth is that smell?
-    zh: 那到底是什么味儿？
-  - en: What on earth were you thinking?
-    zh: 你究竟是怎么想的？
-  - en: What on earth happened here?
-    zh: 这儿到底出什么事了？
+    - en: What on earth is that smell?
+      zh: 那到底是什么味儿？
+    - en: What on earth were you thinking?
+      zh: 你究竟是怎么想的？
+    - en: What on earth happened here?
+      zh: 这儿到底出什么事了？
 - number: 138
   phrase: Whatever happened to ...?
   spoken: Whatever happened to your old band?
@@ -200,12 +200,12 @@
   situation: 打听久无音讯的人，或感叹某种风气不再。
   emotion: 怀旧，也能挖苦。
   examples:
-  - en: Whatever happened to that guy from Leeds?
-    zh: 利兹来的那个人后来怎样了？
-  - en: Whatever happened to good manners?
-    zh: 现在的人怎么都不讲礼貌了？
-  - en: Whatever happened to your diet?
-    zh: 你不是说要节食吗？
+    - en: Whatever happened to that guy from Leeds?
+      zh: 利兹来的那个人后来怎样了？
+    - en: Whatever happened to good manners?
+      zh: 现在的人怎么都不讲礼貌了？
+    - en: Whatever happened to your diet?
+      zh: 你不是说要节食吗？
 - number: 139
   phrase: So much for ...
   spoken: So much for our picnic.
@@ -216,12 +216,12 @@
   situation: 计划落空，或某个说法被事实打脸。
   emotion: 失望加自嘲。
   examples:
-  - en: So much for sleeping in.
-    zh: 懒觉是睡不成了。
-  - en: So much for the weather forecast.
-    zh: 天气预报也就这么回事。
-  - en: So much for keeping it secret.
-    zh: 还说保密呢。
+    - en: So much for sleeping in.
+      zh: 懒觉是睡不成了。
+    - en: So much for the weather forecast.
+      zh: 天气预报也就这么回事。
+    - en: So much for keeping it secret.
+      zh: 还说保密呢。
 - number: 140
   phrase: If only ...
   spoken: If only I had more time.
@@ -232,12 +232,12 @@
   situation: 感叹无法改变的事：现在用过去式，过去用 had done。
   emotion: 比 I wish 更浓的遗憾。
   examples:
-  - en: If only it were that simple.
-    zh: 要真那么简单就好了。
-  - en: If only I had known.
-    zh: 我要是早知道就好了。
-  - en: If only dogs could talk.
-    zh: 狗要是会说话该多好。
+    - en: If only it were that simple.
+      zh: 要真那么简单就好了。
+    - en: If only I had known.
+      zh: 我要是早知道就好了。
+    - en: If only dogs could talk.
+      zh: 狗要是会说话该多好。
 - number: 141
   phrase: If it weren't for ...
   spoken: If it weren't for you, I'd be lost.
@@ -248,12 +248,12 @@
   situation: 致谢，或指出唯一的障碍；主句用 would。
   emotion: 感激，也可以是埋怨。
   examples:
-  - en: If it weren't for the noise, I'd love it here.
-    zh: 要不是太吵，我会很喜欢这儿。
-  - en: If it weren't for coffee, I'd be asleep.
-    zh: 要不是咖啡，我早睡着了。
-  - en: If it weren't for her, I wouldn't be a teacher.
-    zh: 没有她，我不会当老师。
+    - en: If it weren't for the noise, I'd love it here.
+      zh: 要不是太吵，我会很喜欢这儿。
+    - en: If it weren't for coffee, I'd be asleep.
+      zh: 要不是咖啡，我早睡着了。
+    - en: If it weren't for her, I wouldn't be a teacher.
+      zh: 没有她，我不会当老师。
 - number: 142
   phrase: '..., let alone ...'
   spoken: I can't boil an egg, let alone cook dinner.
@@ -264,12 +264,12 @@
   situation: 跟在否定之后，先说容易的，再说更难的。
   emotion: 觉得对方的期望太离谱。
   examples:
-  - en: I can barely walk, let alone run.
-    zh: 我走都费劲，更别说跑了。
-  - en: He's never left town, let alone the country.
-    zh: 他连镇子都没出过，何况出国。
-  - en: There's no room for a chair, let alone a piano.
-    zh: 椅子都放不下，更别提钢琴。
+    - en: I can barely walk, let alone run.
+      zh: 我走都费劲，更别说跑了。
+    - en: He's never left town, let alone the country.
+      zh: 他连镇子都没出过，何况出国。
+    - en: There's no room for a chair, let alone a piano.
+      zh: 椅子都放不下，更别提钢琴。
 - number: 143
   phrase: Not to mention ...
   spoken: It's fast, not to mention cheap.
@@ -280,12 +280,12 @@
   situation: 给理由再加码，肯定句里也能用。
   emotion: 越说越有理。
   examples:
-  - en: She's smart, not to mention funny.
-    zh: 她很聪明，还特别风趣。
-  - en: There's the rent, not to mention the bills.
-    zh: 有房租，更何况还有各种账单。
-  - en: It's far, not to mention dangerous.
-    zh: 那儿很远，何况还危险。
+    - en: She's smart, not to mention funny.
+      zh: 她很聪明，还特别风趣。
+    - en: There's the rent, not to mention the bills.
+      zh: 有房租，更何况还有各种账单。
+    - en: It's far, not to mention dangerous.
+      zh: 那儿很远，何况还危险。
 - number: 144
   phrase: Before you know it, ...
   spoken: Before you know it, it'll be summer.
@@ -296,12 +296,12 @@
   situation: 安慰正苦等的人，或感叹时间快。
   emotion: 宽慰，也有不舍。
   examples:
-  - en: I'll be back before you know it.
-    zh: 我一眨眼就回来。
-  - en: Before you know it, they're all grown up.
-    zh: 不知不觉孩子就长大了。
-  - en: Before you know it, you'll be fluent.
-    zh: 用不了多久你就说得很流利了。
+    - en: I'll be back before you know it.
+      zh: 我一眨眼就回来。
+    - en: Before you know it, they're all grown up.
+      zh: 不知不觉孩子就长大了。
+    - en: Before you know it, you'll be fluent.
+      zh: 用不了多久你就说得很流利了。
 - number: 145
   phrase: It's only a matter of time before ...
   spoken: It's only a matter of time before she finds out.
@@ -312,12 +312,12 @@
   situation: 预言结果；before 后用现在时。
   emotion: 笃定，常有不祥之感。
   examples:
-  - en: It's only a matter of time before it breaks.
-    zh: 它早晚得坏。
-  - en: It's only a matter of time before you're famous.
-    zh: 你出名是迟早的事。
-  - en: It's only a matter of time before someone gets hurt.
-    zh: 迟早会有人受伤。
+    - en: It's only a matter of time before it breaks.
+      zh: 它早晚得坏。
+    - en: It's only a matter of time before you're famous.
+      zh: 你出名是迟早的事。
+    - en: It's only a matter of time before someone gets hurt.
+      zh: 迟早会有人受伤。
 - number: 146
   phrase: There's nothing like ...
   spoken: There's nothing like a hot bath.
@@ -328,12 +328,12 @@
   situation: 赞美生活里的享受；It's nothing like 却是“一点不像”。
   emotion: 满足、陶醉。
   examples:
-  - en: There's nothing like home cooking.
-    zh: 什么都不如家里的饭菜。
-  - en: There's nothing like seeing it live.
-    zh: 什么都比不上看现场。
-  - en: There's nothing like a deadline to wake you up.
-    zh: 要说提神，什么都比不上截止日期。
+    - en: There's nothing like home cooking.
+      zh: 什么都不如家里的饭菜。
+    - en: There's nothing like seeing it live.
+      zh: 什么都比不上看现场。
+    - en: There's nothing like a deadline to wake you up.
+      zh: 要说提神，什么都比不上截止日期。
 - number: 147
   phrase: '... is easier said than done'
   spoken: Staying calm is easier said than done.
@@ -344,14 +344,14 @@
   situation: 回应正确却难执行的建议。
   emotion: 苦笑，不全是反对。
   examples:
-  - en: Saving money is easier said than done.
-    zh: 存钱说着容易做着难。
-  - en: Letting go is easier said than done.
-    zh: 放下哪有那么容易。
-  - en: I know this is easier said than done.
-    zh: 我知道这事知易行难。
+    - en: Saving money is easier said than done.
+      zh: 存钱说着容易做着难。
+    - en: Letting go is easier said than done.
+      zh: 放下哪有那么容易。
+    - en: I know this is easier said than done.
+      zh: 我知道这事知易行难。
 - number: 148
-  phrase: '... doesn''t ring a bell'
+  phrase: "... doesn't ring a bell"
   spoken: That name doesn't ring a bell.
   spokenZh: 这个名字我没印象。
   pronunciation: ring a 连成 /ˈrɪŋə/，bell 的 l 舌尖抵上去。
@@ -360,12 +360,12 @@
   situation: 被问是否听说过某人某事；主语是那件事，不是 I。
   emotion: 努力想过，略表歉意。
   examples:
-  - en: The title doesn't ring a bell.
-    zh: 这个书名我没什么印象。
-  - en: Sorry, that address doesn't ring a bell.
-    zh: 抱歉，那个地址我想不起来。
-  - en: If this doesn't ring a bell, check your notes.
-    zh: 要是没印象，就翻翻笔记。
+    - en: The title doesn't ring a bell.
+      zh: 这个书名我没什么印象。
+    - en: Sorry, that address doesn't ring a bell.
+      zh: 抱歉，那个地址我想不起来。
+    - en: If this doesn't ring a bell, check your notes.
+      zh: 要是没印象，就翻翻笔记。
 - number: 149
   phrase: I'll take a rain check on ...
   spoken: I'll take a rain check on dinner.
@@ -376,12 +376,12 @@
   situation: 美式口语里推掉这次邀请，与天气无关。
   emotion: 友好，不把门关上。
   examples:
-  - en: I'll take a rain check on that drink.
-    zh: 那杯酒改天再喝吧。
-  - en: I think I'll take a rain check on the movie.
-    zh: 电影我还是下回再看吧。
-  - en: I'm tired, so I'll take a rain check on tennis.
-    zh: 我累了，网球改天打。
+    - en: I'll take a rain check on that drink.
+      zh: 那杯酒改天再喝吧。
+    - en: I think I'll take a rain check on the movie.
+      zh: 电影我还是下回再看吧。
+    - en: I'm tired, so I'll take a rain check on tennis.
+      zh: 我累了，网球改天打。
 - number: 150
   phrase: Keep in mind ...
   spoken: Keep in mind that prices may change.
@@ -392,9 +392,9 @@
   situation: 在别人做判断前补充背景或限制。
   emotion: 平和的提醒。
   examples:
-  - en: Keep in mind she's only six.
-    zh: 别忘了她才六岁。
-  - en: Keep in mind this is a first draft.
-    zh: 要知道这只是初稿。
-  - en: Keep in mind the time difference.
-    zh: 记得考虑时差。
+    - en: Keep in mind she's only six.
+      zh: 别忘了她才六岁。
+    - en: Keep in mind this is a first draft.
+      zh: 要知道这只是初稿。
+    - en: Keep in mind the time difference.
+      zh: 记得考虑时差。

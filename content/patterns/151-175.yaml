@@ -8,12 +8,12 @@
   situation: 说破大家心知肚明的事。
   emotion: 清醒，有点认输。
   examples:
-  - en: Let's face it, nobody likes Mondays.
-    zh: 说白了，没人喜欢周一。
-  - en: Let's face it, I'm not twenty anymore.
-    zh: 得承认，我不是二十岁了。
-  - en: Let's face it, he's not coming.
-    zh: 面对现实吧，他不会来了。
+    - en: Let's face it, nobody likes Mondays.
+      zh: 说白了，没人喜欢周一。
+    - en: Let's face it, I'm not twenty anymore.
+      zh: 得承认，我不是二十岁了。
+    - en: Let's face it, he's not coming.
+      zh: 面对现实吧，他不会来了。
 - number: 152
   phrase: Let's just say ...
   spoken: Let's just say it didn't go well.
@@ -24,12 +24,12 @@
   situation: 不愿讲细节，用轻描淡写让人自己体会。
   emotion: 含蓄的幽默。
   examples:
-  - en: Let's just say we're not friends.
-    zh: 这么说吧，我们算不上朋友。
-  - en: Let's just say it wasn't cheap.
-    zh: 反正不便宜。
-  - en: Let's just say I won't be invited back.
-    zh: 总之人家不会再请我了。
+    - en: Let's just say we're not friends.
+      zh: 这么说吧，我们算不上朋友。
+    - en: Let's just say it wasn't cheap.
+      zh: 反正不便宜。
+    - en: Let's just say I won't be invited back.
+      zh: 总之人家不会再请我了。
 - number: 153
   phrase: Let me get this straight, ...
   spoken: Let me get this straight, you sold my bike?
@@ -40,12 +40,12 @@
   situation: 重复对方的话，往往因为内容太荒唐。
   emotion: 难以置信，火气将起。
   examples:
-  - en: Let me get this straight, you want me to work for free?
-    zh: 我没听错吧，你要我白干？
-  - en: Let me get this straight, you've never met him?
-    zh: 等等，你从没见过他？
-  - en: Let me get this straight, I pay now and again later?
-    zh: 我确认一下，现在付了以后还得付？
+    - en: Let me get this straight, you want me to work for free?
+      zh: 我没听错吧，你要我白干？
+    - en: Let me get this straight, you've never met him?
+      zh: 等等，你从没见过他？
+    - en: Let me get this straight, I pay now and again later?
+      zh: 我确认一下，现在付了以后还得付？
 - number: 154
   phrase: Let me put it this way, ...
   spoken: Let me put it this way, I wouldn't buy it.
@@ -56,12 +56,12 @@
   situation: 对方没听懂，或直说不方便时，改用例子点明。
   emotion: 耐心，话里有话。
   examples:
-  - en: Let me put it this way, even the dog left.
-    zh: 这么说吧，连狗都走了。
-  - en: Let me put it this way, it's like renting.
-    zh: 换个说法，这就像租房。
-  - en: Let me put it this way, don't quit your job.
-    zh: 我这么讲吧，先别辞职。
+    - en: Let me put it this way, even the dog left.
+      zh: 这么说吧，连狗都走了。
+    - en: Let me put it this way, it's like renting.
+      zh: 换个说法，这就像租房。
+    - en: Let me put it this way, don't quit your job.
+      zh: 我这么讲吧，先别辞职。
 - number: 155
   phrase: What I love about ... is ...
   spoken: What I love about this city is the food.
@@ -72,12 +72,12 @@
   situation: 访谈里具体地夸，比 It's very good 有内容。
   emotion: 发自内心的欣赏。
   examples:
-  - en: What I love about teaching is the surprises.
-    zh: 教书最让我喜欢的是总有惊喜。
-  - en: What I love about her is her honesty.
-    zh: 我就喜欢她的坦诚。
-  - en: What I love about running is that it's free.
-    zh: 跑步好就好在不花钱。
+    - en: What I love about teaching is the surprises.
+      zh: 教书最让我喜欢的是总有惊喜。
+    - en: What I love about her is her honesty.
+      zh: 我就喜欢她的坦诚。
+    - en: What I love about running is that it's free.
+      zh: 跑步好就好在不花钱。
 - number: 156
   phrase: What struck me was ...
   spoken: What struck me was the silence.
@@ -88,12 +88,12 @@
   situation: 回顾见闻时挑出一个细节。
   emotion: 受到触动，带着思考。
   examples:
-  - en: What struck me was how young they were.
-    zh: 让我吃惊的是他们那么年轻。
-  - en: What struck me was her patience.
-    zh: 最打动我的是她的耐心。
-  - en: What struck me was that nobody complained.
-    zh: 我印象很深的是没人抱怨。
+    - en: What struck me was how young they were.
+      zh: 让我吃惊的是他们那么年轻。
+    - en: What struck me was her patience.
+      zh: 最打动我的是她的耐心。
+    - en: What struck me was that nobody complained.
+      zh: 我印象很深的是没人抱怨。
 - number: 157
   phrase: Looking back, ...
   spoken: Looking back, I was lucky.
@@ -104,12 +104,12 @@
   situation: 总结经历，说出当时没明白的事。
   emotion: 平静的感悟。
   examples:
-  - en: Looking back, it was the right choice.
-    zh: 现在看来，那个选择是对的。
-  - en: Looking back, I worried too much.
-    zh: 回想起来，我当时担心太多了。
-  - en: Looking back on it, we were just kids.
-    zh: 如今想想，我们那时还是孩子。
+    - en: Looking back, it was the right choice.
+      zh: 现在看来，那个选择是对的。
+    - en: Looking back, I worried too much.
+      zh: 回想起来，我当时担心太多了。
+    - en: Looking back on it, we were just kids.
+      zh: 如今想想，我们那时还是孩子。
 - number: 158
   phrase: That's where ... comes in
   spoken: That's where practice comes in.
@@ -120,12 +120,12 @@
   situation: 先讲难题，再引出解决它的人或工具。
   emotion: 胸有成竹。
   examples:
-  - en: That's where our app comes in.
-    zh: 这时我们的应用就派上用场了。
-  - en: That's where experience comes in.
-    zh: 这就看经验了。
-  - en: We need a driver. That's where your brother comes in.
-    zh: 我们缺个司机，这就用得上你哥了。
+    - en: That's where our app comes in.
+      zh: 这时我们的应用就派上用场了。
+    - en: That's where experience comes in.
+      zh: 这就看经验了。
+    - en: We need a driver. That's where your brother comes in.
+      zh: 我们缺个司机，这就用得上你哥了。
 - number: 159
   phrase: It all comes down to ...
   spoken: It all comes down to trust.
@@ -136,12 +136,12 @@
   situation: 把复杂问题收成一个词，接名词或疑问从句。
   emotion: 一锤定音。
   examples:
-  - en: It all comes down to money.
-    zh: 归根到底是钱的事。
-  - en: It all comes down to this game.
-    zh: 成败就看这一场。
-  - en: It all comes down to what you want.
-    zh: 关键还是看你想要什么。
+    - en: It all comes down to money.
+      zh: 归根到底是钱的事。
+    - en: It all comes down to this game.
+      zh: 成败就看这一场。
+    - en: It all comes down to what you want.
+      zh: 关键还是看你想要什么。
 - number: 160
   phrase: The catch is ...
   spoken: The catch is you have to pay first.
@@ -152,12 +152,12 @@
   situation: 介绍完诱人之处后交代不利的一面。
   emotion: 提醒人别高兴太早。
   examples:
-  - en: The catch is there's no kitchen.
-    zh: 美中不足的是没厨房。
-  - en: It's free. The catch is the ads.
-    zh: 是免费的，代价是有广告。
-  - en: The catch is that it only works once.
-    zh: 问题在于它只能用一次。
+    - en: The catch is there's no kitchen.
+      zh: 美中不足的是没厨房。
+    - en: It's free. The catch is the ads.
+      zh: 是免费的，代价是有广告。
+    - en: The catch is that it only works once.
+      zh: 问题在于它只能用一次。
 - number: 161
   phrase: Walk me through ...
   spoken: Walk me through your morning.
@@ -168,12 +168,12 @@
   situation: 面试、问诊或交接时要对方讲过程。
   emotion: 专注，准备细听。
   examples:
-  - en: Walk me through what happened.
-    zh: 把经过给我讲一遍。
-  - en: Can you walk me through the plan?
-    zh: 能带我过一遍计划吗？
-  - en: Walk me through your résumé.
-    zh: 按顺序讲讲你的履历吧。
+    - en: Walk me through what happened.
+      zh: 把经过给我讲一遍。
+    - en: Can you walk me through the plan?
+      zh: 能带我过一遍计划吗？
+    - en: Walk me through your résumé.
+      zh: 按顺序讲讲你的履历吧。
 - number: 162
   phrase: What's your take on ...?
   spoken: What's your take on remote work?
@@ -184,12 +184,12 @@
   situation: 主持人征求见解；可替掉错误的 How do you think。
   emotion: 平等，看重对方的角度。
   examples:
-  - en: What's your take on the ending?
-    zh: 你怎么理解那个结局？
-  - en: What's your take on the new boss?
-    zh: 你觉得新老板怎么样？
-  - en: What's your take on all this?
-    zh: 这一切你怎么看？
+    - en: What's your take on the ending?
+      zh: 你怎么理解那个结局？
+    - en: What's your take on the new boss?
+      zh: 你觉得新老板怎么样？
+    - en: What's your take on all this?
+      zh: 这一切你怎么看？
 - number: 163
   phrase: How do you go about ...?
   spoken: How do you go about writing a song?
@@ -200,12 +200,12 @@
   situation: 请教门路和步骤，接动名词。
   emotion: 虚心求教。
   examples:
-  - en: How do you go about getting a visa?
-    zh: 办签证要怎么弄？
-  - en: How do you go about hiring people?
-    zh: 你们招人是怎么做的？
-  - en: How do you go about making friends here?
-    zh: 在这儿要怎么交朋友？
+    - en: How do you go about getting a visa?
+      zh: 办签证要怎么弄？
+    - en: How do you go about hiring people?
+      zh: 你们招人是怎么做的？
+    - en: How do you go about making friends here?
+      zh: 在这儿要怎么交朋友？
 - number: 164
   phrase: What does it take to ...?
   spoken: What does it take to be a pilot?
@@ -216,12 +216,12 @@
   situation: 采访高手；也可抱怨一件小事竟这么难。
   emotion: 敬佩，或不耐烦。
   examples:
-  - en: What does it take to win?
-    zh: 怎样才能赢？
-  - en: What does it take to run a restaurant?
-    zh: 开餐馆得具备什么？
-  - en: What does it take to get a coffee around here?
-    zh: 在这儿喝杯咖啡怎么就这么难？
+    - en: What does it take to win?
+      zh: 怎样才能赢？
+    - en: What does it take to run a restaurant?
+      zh: 开餐馆得具备什么？
+    - en: What does it take to get a coffee around here?
+      zh: 在这儿喝杯咖啡怎么就这么难？
 - number: 165
   phrase: Off the top of my head, ...
   spoken: Off the top of my head, about fifty.
@@ -232,12 +232,12 @@
   situation: 被突然问到数字或例子时先给个大概。
   emotion: 随口，不保证准确。
   examples:
-  - en: Off the top of my head, I can name three.
-    zh: 我随口就能说出三个。
-  - en: I don't know off the top of my head.
-    zh: 我一时说不上来。
-  - en: Off the top of my head, it's a two-hour drive.
-    zh: 凭印象，开车要两小时。
+    - en: Off the top of my head, I can name three.
+      zh: 我随口就能说出三个。
+    - en: I don't know off the top of my head.
+      zh: 我一时说不上来。
+    - en: Off the top of my head, it's a two-hour drive.
+      zh: 凭印象，开车要两小时。
 - number: 166
   phrase: For what it's worth, ...
   spoken: For what it's worth, I think you were right.
@@ -248,12 +248,12 @@
   situation: 安慰人，或提出未必被采纳的意见。
   emotion: 低调而温暖。
   examples:
-  - en: For what it's worth, I'm sorry.
-    zh: 也许于事无补，但我很抱歉。
-  - en: For what it's worth, I liked your version.
-    zh: 说句未必管用的，我喜欢你那版。
-  - en: For what it's worth, I'd wait.
-    zh: 仅供参考，换我会再等等。
+    - en: For what it's worth, I'm sorry.
+      zh: 也许于事无补，但我很抱歉。
+    - en: For what it's worth, I liked your version.
+      zh: 说句未必管用的，我喜欢你那版。
+    - en: For what it's worth, I'd wait.
+      zh: 仅供参考，换我会再等等。
 - number: 167
   phrase: If anything, ...
   spoken: If anything, it's getting worse.
@@ -264,12 +264,12 @@
   situation: 否定对方的猜测后，补一句“反倒”。
   emotion: 温和地纠正。
   examples:
-  - en: I'm not angry. If anything, I'm relieved.
-    zh: 我没生气，反倒松了口气。
-  - en: It's not small. If anything, it's too big.
-    zh: 不小，要说的话还大了点。
-  - en: If anything, I should thank you.
-    zh: 倒是我该谢谢你。
+    - en: I'm not angry. If anything, I'm relieved.
+      zh: 我没生气，反倒松了口气。
+    - en: It's not small. If anything, it's too big.
+      zh: 不小，要说的话还大了点。
+    - en: If anything, I should thank you.
+      zh: 倒是我该谢谢你。
 - number: 168
   phrase: For one thing, ...
   spoken: For one thing, we can't afford it.
@@ -280,12 +280,12 @@
   situation: 被问为什么时先举一条，不一定要跟 for another。
   emotion: 理由充足。
   examples:
-  - en: For one thing, it's too far.
-    zh: 首先，太远了。
-  - en: For one thing, I don't swim.
-    zh: 单说一点，我不会游泳。
-  - en: For one thing, he's never on time.
-    zh: 别的不提，他从不准时。
+    - en: For one thing, it's too far.
+      zh: 首先，太远了。
+    - en: For one thing, I don't swim.
+      zh: 单说一点，我不会游泳。
+    - en: For one thing, he's never on time.
+      zh: 别的不提，他从不准时。
 - number: 169
   phrase: As a rule of thumb, ...
   spoken: As a rule of thumb, save ten percent.
@@ -296,12 +296,12 @@
   situation: 给好记的实用建议，而非严格规定。
   emotion: 老练、接地气。
   examples:
-  - en: As a rule of thumb, arrive two hours early.
-    zh: 按经验，提前两小时到。
-  - en: As a rule of thumb, shorter is better.
-    zh: 大体上越短越好。
-  - en: As a rule of thumb, use one cup per person.
-    zh: 通常一人一杯的量。
+    - en: As a rule of thumb, arrive two hours early.
+      zh: 按经验，提前两小时到。
+    - en: As a rule of thumb, shorter is better.
+      zh: 大体上越短越好。
+    - en: As a rule of thumb, use one cup per person.
+      zh: 通常一人一杯的量。
 - number: 170
   phrase: In the long run, ...
   spoken: In the long run, it's cheaper.
@@ -312,12 +312,12 @@
   situation: 为眼前的付出辩护，或警告日后的代价。
   emotion: 有耐心、有远见。
   examples:
-  - en: It'll help you in the long run.
-    zh: 长远来说这对你有好处。
-  - en: In the long run, habits beat talent.
-    zh: 时间一长，习惯胜过天赋。
-  - en: In the long run, lying never works.
-    zh: 撒谎终究行不通。
+    - en: It'll help you in the long run.
+      zh: 长远来说这对你有好处。
+    - en: In the long run, habits beat talent.
+      zh: 时间一长，习惯胜过天赋。
+    - en: In the long run, lying never works.
+      zh: 撒谎终究行不通。
 - number: 171
   phrase: More often than not, ...
   spoken: More often than not, she's right.
@@ -328,12 +328,12 @@
   situation: 凭观察说多半如此。
   emotion: 客观，承认有例外。
   examples:
-  - en: More often than not, the bus is late.
-    zh: 这趟公交多半晚点。
-  - en: More often than not, I skip breakfast.
-    zh: 我常常不吃早饭。
-  - en: More often than not, it's a loose cable.
-    zh: 多数情况是线松了。
+    - en: More often than not, the bus is late.
+      zh: 这趟公交多半晚点。
+    - en: More often than not, I skip breakfast.
+      zh: 我常常不吃早饭。
+    - en: More often than not, it's a loose cable.
+      zh: 多数情况是线松了。
 - number: 172
   phrase: It goes without saying ...
   spoken: It goes without saying that you're invited.
@@ -344,12 +344,12 @@
   situation: 致辞或强调基本原则，略正式。
   emotion: 不容置疑。
   examples:
-  - en: It goes without saying that safety comes first.
-    zh: 安全第一，这不必说。
-  - en: It goes without saying that we'll miss you.
-    zh: 不用说，我们会想你的。
-  - en: It goes without saying that this is private.
-    zh: 这事不能外传，自不必说。
+    - en: It goes without saying that safety comes first.
+      zh: 安全第一，这不必说。
+    - en: It goes without saying that we'll miss you.
+      zh: 不用说，我们会想你的。
+    - en: It goes without saying that this is private.
+      zh: 这事不能外传，自不必说。
 - number: 173
   phrase: It's safe to say ...
   spoken: It's safe to say the party was a success.
@@ -360,12 +360,12 @@
   situation: 证据已足时下结论，也常对明摆着的事打趣。
   emotion: 稳当，偶带冷幽默。
   examples:
-  - en: It's safe to say winter is here.
-    zh: 可以说冬天真的来了。
-  - en: It's safe to say he wasn't pleased.
-    zh: 可以肯定他不太高兴。
-  - en: I think it's safe to say we're done.
-    zh: 我看可以说完工了。
+    - en: It's safe to say winter is here.
+      zh: 可以说冬天真的来了。
+    - en: It's safe to say he wasn't pleased.
+      zh: 可以肯定他不太高兴。
+    - en: I think it's safe to say we're done.
+      zh: 我看可以说完工了。
 - number: 174
   phrase: I wouldn't go so far as to ...
   spoken: I wouldn't go so far as to call it easy.
@@ -376,12 +376,12 @@
   situation: 部分同意，同时把夸张的说法往回拉。
   emotion: 讲究分寸。
   examples:
-  - en: I wouldn't go so far as to say I enjoyed it.
-    zh: 要说喜欢还谈不上。
-  - en: I wouldn't go so far as to ban it.
-    zh: 我觉得还不至于禁止。
-  - en: I wouldn't go so far as to call him a genius.
-    zh: 说他是天才就有点过了。
+    - en: I wouldn't go so far as to say I enjoyed it.
+      zh: 要说喜欢还谈不上。
+    - en: I wouldn't go so far as to ban it.
+      zh: 我觉得还不至于禁止。
+    - en: I wouldn't go so far as to call him a genius.
+      zh: 说他是天才就有点过了。
 - number: 175
   phrase: Just because ... doesn't mean ...
   spoken: Just because it's cheap doesn't mean it's bad.
@@ -392,9 +392,9 @@
   situation: 反驳想当然的推理。
   emotion: 据理力争。
   examples:
-  - en: Just because I'm quiet doesn't mean I agree.
-    zh: 我不吭声不代表我同意。
-  - en: Just because you can doesn't mean you should.
-    zh: 能做不等于该做。
-  - en: Just because it's online doesn't mean it's true.
-    zh: 网上有的不一定是真的。
+    - en: Just because I'm quiet doesn't mean I agree.
+      zh: 我不吭声不代表我同意。
+    - en: Just because you can doesn't mean you should.
+      zh: 能做不等于该做。
+    - en: Just because it's online doesn't mean it's true.
+      zh: 网上有的不一定是真的。

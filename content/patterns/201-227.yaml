@@ -8,12 +8,12 @@
   situation: 讲往事时预告反转。
   emotion: 戏剧感十足。
   examples:
-  - en: Little did I know it would change my life.
-    zh: 我哪知道这会改变我的一生。
-  - en: Little did I know the mic was on.
-    zh: 我万没想到话筒开着。
-  - en: Little did I know they had planned a party.
-    zh: 我全然不知他们筹备了聚会。
+    - en: Little did I know it would change my life.
+      zh: 我哪知道这会改变我的一生。
+    - en: Little did I know the mic was on.
+      zh: 我万没想到话筒开着。
+    - en: Little did I know they had planned a party.
+      zh: 我全然不知他们筹备了聚会。
 - number: 202
   phrase: '..., only to ...'
   spoken: I ran to the shop, only to find it closed.
@@ -24,12 +24,12 @@
   situation: 费了力却得到相反结果，常配 find、realize。
   emotion: 白忙一场的懊恼。
   examples:
-  - en: She got home, only to realize she had no key.
-    zh: 她到了家才发现没钥匙。
-  - en: We waited an hour, only to be sent away.
-    zh: 我们等了一小时，却被打发走了。
-  - en: He fixed it, only to break it again.
-    zh: 他刚修好，却又弄坏了。
+    - en: She got home, only to realize she had no key.
+      zh: 她到了家才发现没钥匙。
+    - en: We waited an hour, only to be sent away.
+      zh: 我们等了一小时，却被打发走了。
+    - en: He fixed it, only to break it again.
+      zh: 他刚修好，却又弄坏了。
 - number: 203
   phrase: As luck would have it, ...
   spoken: As luck would have it, a doctor was on board.
@@ -40,12 +40,12 @@
   situation: 叙述偶然的转折，好运坏运都能用。
   emotion: 感叹天意。
   examples:
-  - en: As luck would have it, one seat was left.
-    zh: 巧得很，还剩一个座位。
-  - en: As luck would have it, it rained all week.
-    zh: 偏偏那一周都在下雨。
-  - en: As luck would have it, they were hiring.
-    zh: 正巧他们在招人。
+    - en: As luck would have it, one seat was left.
+      zh: 巧得很，还剩一个座位。
+    - en: As luck would have it, it rained all week.
+      zh: 偏偏那一周都在下雨。
+    - en: As luck would have it, they were hiring.
+      zh: 正巧他们在招人。
 - number: 204
   phrase: As if ... weren't enough, ...
   spoken: As if that weren't enough, the car broke down.
@@ -56,12 +56,12 @@
   situation: 倒霉事接二连三；广告也用来追加好处。
   emotion: 哭笑不得。
   examples:
-  - en: As if the rain weren't enough, it started to hail.
-    zh: 下雨还不够，又下起了冰雹。
-  - en: As if one job weren't enough, she took two.
-    zh: 一份工作还嫌不够，她干了两份。
-  - en: As if that weren't enough, dessert is free.
-    zh: 不仅如此，甜点还免费。
+    - en: As if the rain weren't enough, it started to hail.
+      zh: 下雨还不够，又下起了冰雹。
+    - en: As if one job weren't enough, she took two.
+      zh: 一份工作还嫌不够，她干了两份。
+    - en: As if that weren't enough, dessert is free.
+      zh: 不仅如此，甜点还免费。
 - number: 205
   phrase: '..., to say the least'
   spoken: It was awkward, to say the least.
@@ -72,12 +72,12 @@
   situation: 句末暗示自己已经嘴下留情。
   emotion: 克制的挖苦。
   examples:
-  - en: I was surprised, to say the least.
-    zh: 说我吃惊都是轻的。
-  - en: His methods are unusual, to say the least.
-    zh: 他的方法少说也算不寻常。
-  - en: The room was small, to say the least.
-    zh: 那房间说小都算客气。
+    - en: I was surprised, to say the least.
+      zh: 说我吃惊都是轻的。
+    - en: His methods are unusual, to say the least.
+      zh: 他的方法少说也算不寻常。
+    - en: The room was small, to say the least.
+      zh: 那房间说小都算客气。
 - number: 206
   phrase: For lack of a better word, ...
   spoken: It's, for lack of a better word, weird.
@@ -88,12 +88,12 @@
   situation: 用词不够准或不够客气时先打招呼。
   emotion: 斟酌中带点歉意。
   examples:
-  - en: He's, for lack of a better word, lazy.
-    zh: 他这人，说不好听点，就是懒。
-  - en: It felt like magic, for lack of a better word.
-    zh: 那感觉，姑且说像魔法吧。
-  - en: We need more, for lack of a better word, soul.
-    zh: 我们需要多一点，怎么说呢，灵魂。
+    - en: He's, for lack of a better word, lazy.
+      zh: 他这人，说不好听点，就是懒。
+    - en: It felt like magic, for lack of a better word.
+      zh: 那感觉，姑且说像魔法吧。
+    - en: We need more, for lack of a better word, soul.
+      zh: 我们需要多一点，怎么说呢，灵魂。
 - number: 207
   phrase: '..., no strings attached'
   spoken: It's yours, no strings attached.
@@ -104,12 +104,12 @@
   situation: 送礼、资助或试用时打消顾虑。
   emotion: 坦荡，力求取信。
   examples:
-  - en: Try it for a month, no strings attached.
-    zh: 试用一个月，没有附加条件。
-  - en: She lent me the money, no strings attached.
-    zh: 她借钱给我，什么条件都没提。
-  - en: I'll help, no strings attached.
-    zh: 我帮你，不图回报。
+    - en: Try it for a month, no strings attached.
+      zh: 试用一个月，没有附加条件。
+    - en: She lent me the money, no strings attached.
+      zh: 她借钱给我，什么条件都没提。
+    - en: I'll help, no strings attached.
+      zh: 我帮你，不图回报。
 - number: 208
   phrase: For better or worse, ...
   spoken: For better or worse, phones have changed us.
@@ -120,12 +120,12 @@
   situation: 承认既成事实而不作评判。
   emotion: 接受，心情复杂。
   examples:
-  - en: For better or worse, I'm like my father.
-    zh: 好也罢坏也罢，我像我爸。
-  - en: For better or worse, it's decided.
-    zh: 不管是好是坏，已经定了。
-  - en: We're a team, for better or worse.
-    zh: 不论顺逆，我们都是一队的。
+    - en: For better or worse, I'm like my father.
+      zh: 好也罢坏也罢，我像我爸。
+    - en: For better or worse, it's decided.
+      zh: 不管是好是坏，已经定了。
+    - en: We're a team, for better or worse.
+      zh: 不论顺逆，我们都是一队的。
 - number: 209
   phrase: With all due respect, ...
   spoken: With all due respect, I disagree.
@@ -136,12 +136,12 @@
   situation: 正式场合顶撞上级或权威；不是用来表达敬意的。
   emotion: 客气的外壳，强硬的态度。
   examples:
-  - en: With all due respect, that's not true.
-    zh: 恕我直言，事实并非如此。
-  - en: With all due respect, you weren't there.
-    zh: 恕我冒昧，您当时并不在场。
-  - en: With all due respect, we've tried that.
-    zh: 恕我直言，那办法我们试过了。
+    - en: With all due respect, that's not true.
+      zh: 恕我直言，事实并非如此。
+    - en: With all due respect, you weren't there.
+      zh: 恕我冒昧，您当时并不在场。
+    - en: With all due respect, we've tried that.
+      zh: 恕我直言，那办法我们试过了。
 - number: 210
   phrase: Far be it from me to ...
   spoken: Far be it from me to judge.
@@ -152,12 +152,12 @@
   situation: 先声明不想干涉，紧接着 but 就干涉了。
   emotion: 文绉绉的假谦虚。
   examples:
-  - en: Far be it from me to complain, but it's cold.
-    zh: 不是我爱抱怨，可这也太冷了。
-  - en: Far be it from me to tell you how to live.
-    zh: 我哪敢教你怎么过日子。
-  - en: Far be it from me to stop you.
-    zh: 我可不敢拦你。
+    - en: Far be it from me to complain, but it's cold.
+      zh: 不是我爱抱怨，可这也太冷了。
+    - en: Far be it from me to tell you how to live.
+      zh: 我哪敢教你怎么过日子。
+    - en: Far be it from me to stop you.
+      zh: 我可不敢拦你。
 - number: 211
   phrase: At the risk of ...
   spoken: At the risk of sounding rude, how old are you?
@@ -168,12 +168,12 @@
   situation: 多接 sounding 加形容词，为敏感的话垫一步。
   emotion: 自知不妥仍想说。
   examples:
-  - en: At the risk of sounding old, I miss letters.
-    zh: 不怕显老，我怀念写信。
-  - en: At the risk of repeating myself, save your work.
-    zh: 别嫌我啰嗦，记得保存。
-  - en: At the risk of stating the obvious, we're late.
-    zh: 说句明摆着的，我们迟到了。
+    - en: At the risk of sounding old, I miss letters.
+      zh: 不怕显老，我怀念写信。
+    - en: At the risk of repeating myself, save your work.
+      zh: 别嫌我啰嗦，记得保存。
+    - en: At the risk of stating the obvious, we're late.
+      zh: 说句明摆着的，我们迟到了。
 - number: 212
   phrase: To play devil's advocate, ...
   spoken: To play devil's advocate, what if it fails?
@@ -184,12 +184,12 @@
   situation: 检验一个想法，同时表明未必是本人立场。
   emotion: 对事不对人。
   examples:
-  - en: To play devil's advocate, do we need an office?
-    zh: 我唱个反调，我们真需要办公室吗？
-  - en: Just to play devil's advocate, maybe he's right.
-    zh: 姑且站在反方说，也许他是对的。
-  - en: To play devil's advocate, why not wait?
-    zh: 反过来问一句，为什么不等等？
+    - en: To play devil's advocate, do we need an office?
+      zh: 我唱个反调，我们真需要办公室吗？
+    - en: Just to play devil's advocate, maybe he's right.
+      zh: 姑且站在反方说，也许他是对的。
+    - en: To play devil's advocate, why not wait?
+      zh: 反过来问一句，为什么不等等？
 - number: 213
   phrase: Say what you will about ...
   spoken: Say what you will about him, he works hard.
@@ -200,12 +200,12 @@
   situation: 为口碑不佳的对象指出一个不可否认的优点。
   emotion: 不情愿也得服气。
   examples:
-  - en: Say what you will about fast food, it's fast.
-    zh: 随你怎么说快餐，它确实快。
-  - en: Say what you will about my car, it never breaks down.
-    zh: 别管怎么说我的车，它从不抛锚。
-  - en: Say what you will about her, she's honest.
-    zh: 不管怎么说，她很诚实。
+    - en: Say what you will about fast food, it's fast.
+      zh: 随你怎么说快餐，它确实快。
+    - en: Say what you will about my car, it never breaks down.
+      zh: 别管怎么说我的车，它从不抛锚。
+    - en: Say what you will about her, she's honest.
+      zh: 不管怎么说，她很诚实。
 - number: 214
   phrase: There's something to be said for ...
   spoken: There's something to be said for a quiet life.
@@ -216,12 +216,12 @@
   situation: 肯定被人看轻的老办法、慢办法。
   emotion: 成熟，有保留的欣赏。
   examples:
-  - en: There's something to be said for paper books.
-    zh: 纸质书自有它的好。
-  - en: There's something to be said for waiting.
-    zh: 等一等也不无道理。
-  - en: There's something to be said for small towns.
-    zh: 小城也有小城的好。
+    - en: There's something to be said for paper books.
+      zh: 纸质书自有它的好。
+    - en: There's something to be said for waiting.
+      zh: 等一等也不无道理。
+    - en: There's something to be said for small towns.
+      zh: 小城也有小城的好。
 - number: 215
   phrase: I wouldn't put it past ...
   spoken: I wouldn't put it past him.
@@ -232,12 +232,12 @@
   situation: 认为某人做得出坏事或出格事，不用来夸能力。
   emotion: 不信任，或太了解对方。
   examples:
-  - en: I wouldn't put it past her to read my diary.
-    zh: 偷看我日记这事她做得出来。
-  - en: I wouldn't put it past them to raise the rent.
-    zh: 他们涨房租我一点不意外。
-  - en: I wouldn't put it past the cat.
-    zh: 我看那只猫干得出来。
+    - en: I wouldn't put it past her to read my diary.
+      zh: 偷看我日记这事她做得出来。
+    - en: I wouldn't put it past them to raise the rent.
+      zh: 他们涨房租我一点不意外。
+    - en: I wouldn't put it past the cat.
+      zh: 我看那只猫干得出来。
 - number: 216
   phrase: I know better than to ...
   spoken: I know better than to argue with her.
@@ -248,12 +248,12 @@
   situation: 凭经验避开蠢事；形式肯定，意思却是不做。
   emotion: 学乖了的精明。
   examples:
-  - en: I know better than to trust that forecast.
-    zh: 我才不会信那个预报。
-  - en: I know better than to ask his age.
-    zh: 我可不会傻到问他年龄。
-  - en: I know better than to shop hungry.
-    zh: 我知道不能饿着肚子买东西。
+    - en: I know better than to trust that forecast.
+      zh: 我才不会信那个预报。
+    - en: I know better than to ask his age.
+      zh: 我可不会傻到问他年龄。
+    - en: I know better than to shop hungry.
+      zh: 我知道不能饿着肚子买东西。
 - number: 217
   phrase: I wouldn't be caught dead ...
   spoken: I wouldn't be caught dead in that hat.
@@ -264,12 +264,12 @@
   situation: 嫌某种穿着或场合丢脸，与危险无关。
   emotion: 戏剧化的嫌弃。
   examples:
-  - en: I wouldn't be caught dead wearing pink socks.
-    zh: 打死我也不穿粉袜子。
-  - en: I wouldn't be caught dead at that club.
-    zh: 那家夜店我死也不去。
-  - en: I wouldn't be caught dead dancing in public.
-    zh: 我说什么也不当众跳舞。
+    - en: I wouldn't be caught dead wearing pink socks.
+      zh: 打死我也不穿粉袜子。
+    - en: I wouldn't be caught dead at that club.
+      zh: 那家夜店我死也不去。
+    - en: I wouldn't be caught dead dancing in public.
+      zh: 我说什么也不当众跳舞。
 - number: 218
   phrase: I can't for the life of me ...
   spoken: I can't for the life of me remember her name.
@@ -280,12 +280,12 @@
   situation: 多接 remember、understand，事情往往很小。
   emotion: 急得抓头。
   examples:
-  - en: I can't for the life of me find my passport.
-    zh: 我怎么都找不到护照。
-  - en: I can't for the life of me see why.
-    zh: 我死活不明白为什么。
-  - en: I can't for the life of me open this jar.
-    zh: 这罐子我怎么都拧不开。
+    - en: I can't for the life of me find my passport.
+      zh: 我怎么都找不到护照。
+    - en: I can't for the life of me see why.
+      zh: 我死活不明白为什么。
+    - en: I can't for the life of me open this jar.
+      zh: 这罐子我怎么都拧不开。
 - number: 219
   phrase: Would it kill you to ...?
   spoken: Would it kill you to say thanks?
@@ -296,12 +296,12 @@
   situation: 埋怨亲近的人连小事都不肯做，绝不是礼貌请求。
   emotion: 积怨已久的讽刺。
   examples:
-  - en: Would it kill you to smile?
-    zh: 笑一下会死啊？
-  - en: Would it kill you to call once in a while?
-    zh: 偶尔打个电话就那么难吗？
-  - en: Would it kill you to be on time?
-    zh: 准时一回能要你命吗？
+    - en: Would it kill you to smile?
+      zh: 笑一下会死啊？
+    - en: Would it kill you to call once in a while?
+      zh: 偶尔打个电话就那么难吗？
+    - en: Would it kill you to be on time?
+      zh: 准时一回能要你命吗？
 - number: 220
   phrase: Who's to say ...?
   spoken: Who's to say it won't work?
@@ -312,12 +312,12 @@
   situation: 质疑定论，为另一种可能留门。
   emotion: 开放，略带不服。
   examples:
-  - en: Who's to say what's normal?
-    zh: 什么叫正常，谁说了算？
-  - en: Who's to say he won't do it again?
-    zh: 谁能保证他不再犯？
-  - en: Who's to say you're too old?
-    zh: 谁说你年纪太大了？
+    - en: Who's to say what's normal?
+      zh: 什么叫正常，谁说了算？
+    - en: Who's to say he won't do it again?
+      zh: 谁能保证他不再犯？
+    - en: Who's to say you're too old?
+      zh: 谁说你年纪太大了？
 - number: 221
   phrase: The jury is still out on ...
   spoken: The jury is still out on that idea.
@@ -328,12 +328,12 @@
   situation: 证据不足，或自己还没想好喜不喜欢。
   emotion: 观望。
   examples:
-  - en: The jury is still out on the new manager.
-    zh: 新经理怎么样还不好说。
-  - en: The jury is still out on whether it works.
-    zh: 它是否有效尚无定论。
-  - en: The jury is still out on my haircut.
-    zh: 我这发型好不好看还难说。
+    - en: The jury is still out on the new manager.
+      zh: 新经理怎么样还不好说。
+    - en: The jury is still out on whether it works.
+      zh: 它是否有效尚无定论。
+    - en: The jury is still out on my haircut.
+      zh: 我这发型好不好看还难说。
 - number: 222
   phrase: Take ... with a grain of salt
   spoken: Take those reviews with a grain of salt.
@@ -344,12 +344,12 @@
   situation: 提醒消息来源可能夸大或有偏见。
   emotion: 清醒的怀疑。
   examples:
-  - en: Take what he says with a grain of salt.
-    zh: 他的话听听就好。
-  - en: Take my advice with a grain of salt.
-    zh: 我的建议你别全当真。
-  - en: I'd take that number with a grain of salt.
-    zh: 那个数字我看得打个折扣。
+    - en: Take what he says with a grain of salt.
+      zh: 他的话听听就好。
+    - en: Take my advice with a grain of salt.
+      zh: 我的建议你别全当真。
+    - en: I'd take that number with a grain of salt.
+      zh: 那个数字我看得打个折扣。
 - number: 223
   phrase: Give ... the benefit of the doubt
   spoken: Let's give him the benefit of the doubt.
@@ -360,12 +360,12 @@
   situation: 虽有怀疑但没证据，选择先信任。
   emotion: 宽厚，却非毫无戒心。
   examples:
-  - en: Give her the benefit of the doubt.
-    zh: 先把她往好处想吧。
-  - en: I'll give you the benefit of the doubt this time.
-    zh: 这次我姑且信你。
-  - en: I try to give people the benefit of the doubt.
-    zh: 我尽量不把人往坏处想。
+    - en: Give her the benefit of the doubt.
+      zh: 先把她往好处想吧。
+    - en: I'll give you the benefit of the doubt this time.
+      zh: 这次我姑且信你。
+    - en: I try to give people the benefit of the doubt.
+      zh: 我尽量不把人往坏处想。
 - number: 224
   phrase: '... is a far cry from ...'
   spoken: This is a far cry from my first apartment.
@@ -376,12 +376,12 @@
   situation: 对比今昔、宣传与现实，变好变坏均可。
   emotion: 感慨或失望。
   examples:
-  - en: The room is a far cry from the photos.
-    zh: 房间和照片差远了。
-  - en: City life is a far cry from the farm.
-    zh: 城里的生活和农场大不相同。
-  - en: Good is a far cry from perfect.
-    zh: 不错离完美还远着呢。
+    - en: The room is a far cry from the photos.
+      zh: 房间和照片差远了。
+    - en: City life is a far cry from the farm.
+      zh: 城里的生活和农场大不相同。
+    - en: Good is a far cry from perfect.
+      zh: 不错离完美还远着呢。
 - number: 225
   phrase: '... leaves a lot to be desired'
   spoken: The service leaves a lot to be desired.
@@ -392,12 +392,12 @@
   situation: 投诉或评论时体面地批评，别误听成“令人期待”。
   emotion: 冷冷的不满。
   examples:
-  - en: My handwriting leaves a lot to be desired.
-    zh: 我的字实在拿不出手。
-  - en: His timing leaves a lot to be desired.
-    zh: 他挑的时机真不怎么样。
-  - en: The design leaves a lot to be desired.
-    zh: 这设计差得还远。
+    - en: My handwriting leaves a lot to be desired.
+      zh: 我的字实在拿不出手。
+    - en: His timing leaves a lot to be desired.
+      zh: 他挑的时机真不怎么样。
+    - en: The design leaves a lot to be desired.
+      zh: 这设计差得还远。
 - number: 226
   phrase: When push comes to shove, ...
   spoken: When push comes to shove, she'll back you.
@@ -408,12 +408,12 @@
   situation: 谈压力之下的真实选择。
   emotion: 严肃，见真章。
   examples:
-  - en: When push comes to shove, family comes first.
-    zh: 真到关键时刻，家人第一。
-  - en: When push comes to shove, he always delivers.
-    zh: 到了节骨眼上，他从不掉链子。
-  - en: When push comes to shove, will they pay?
-    zh: 真到那一步，他们肯掏钱吗？
+    - en: When push comes to shove, family comes first.
+      zh: 真到关键时刻，家人第一。
+    - en: When push comes to shove, he always delivers.
+      zh: 到了节骨眼上，他从不掉链子。
+    - en: When push comes to shove, will they pay?
+      zh: 真到那一步，他们肯掏钱吗？
 - number: 227
   phrase: I'd be lying if I said ...
   spoken: I'd be lying if I said I wasn't scared.
@@ -424,9 +424,9 @@
   situation: 访谈中承认不太好意思直说的感受。
   emotion: 坦诚，露出柔软的一面。
   examples:
-  - en: I'd be lying if I said it didn't hurt.
-    zh: 说不难过是骗人的。
-  - en: I'd be lying if I said I understood.
-    zh: 要说我听懂了，那是假话。
-  - en: I'd be lying if I said money didn't matter.
-    zh: 说钱不重要，那是违心话。
+    - en: I'd be lying if I said it didn't hurt.
+      zh: 说不难过是骗人的。
+    - en: I'd be lying if I said I understood.
+      zh: 要说我听懂了，那是假话。
+    - en: I'd be lying if I said money didn't matter.
+      zh: 说钱不重要，那是违心话。
