@@ -33,6 +33,63 @@ CREATE TABLE "activity_records" (
 	CONSTRAINT "activity_records_user_id_key_pk" PRIMARY KEY("user_id","key")
 );
 --> statement-breakpoint
+CREATE TABLE "video_lines" (
+	"video_id" text NOT NULL,
+	"index" integer NOT NULL,
+	"start_ms" integer NOT NULL,
+	"end_ms" integer NOT NULL,
+	"text_en" text NOT NULL,
+	"text_zh" text,
+	"zh_by_machine" boolean NOT NULL,
+	"search_text" text NOT NULL,
+	CONSTRAINT "video_lines_video_id_index_pk" PRIMARY KEY("video_id","index")
+);
+--> statement-breakpoint
+CREATE TABLE "video_profiles" (
+	"video_id" text PRIMARY KEY NOT NULL,
+	"profile" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "video_terms" (
+	"video_id" text PRIMARY KEY NOT NULL,
+	"in_title" integer[] NOT NULL,
+	"in_transcript" integer[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "video_tracks" (
+	"video_id" text PRIMARY KEY NOT NULL,
+	"annotations" json NOT NULL,
+	"key_words" json NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "videos" (
+	"id" text PRIMARY KEY NOT NULL,
+	"status" text DEFAULT 'live' NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"category_id" text NOT NULL,
+	"platform_video_id" text NOT NULL,
+	"title" text NOT NULL,
+	"title_zh" text DEFAULT '' NOT NULL,
+	"reason" text DEFAULT '' NOT NULL,
+	"reason_zh" text DEFAULT '' NOT NULL,
+	"channel" text NOT NULL,
+	"duration_sec" integer NOT NULL,
+	"media_key" text NOT NULL,
+	"thumbnail_key" text NOT NULL,
+	"published_at" timestamp (3) with time zone NOT NULL,
+	"curated_at" timestamp (3) with time zone NOT NULL,
+	"assessed_level" text NOT NULL,
+	"level_override" text,
+	"level" text GENERATED ALWAYS AS (coalesce(level_override, assessed_level)) STORED NOT NULL,
+	"words_per_minute" integer,
+	"licence" text NOT NULL,
+	"credit" text NOT NULL,
+	"source_url" text,
+	"subtitle_revision" integer DEFAULT 1 NOT NULL,
+	"is_starter" boolean DEFAULT false NOT NULL,
+	"zh_by_machine" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "server_state" (
 	"key" text PRIMARY KEY NOT NULL,
 	"value" text NOT NULL
@@ -93,8 +150,17 @@ CREATE TABLE "vocab_entries" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity_records" ADD CONSTRAINT "activity_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "video_lines" ADD CONSTRAINT "video_lines_video_id_videos_id_fk" FOREIGN KEY ("video_id") REFERENCES "public"."videos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "video_profiles" ADD CONSTRAINT "video_profiles_video_id_videos_id_fk" FOREIGN KEY ("video_id") REFERENCES "public"."videos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "video_terms" ADD CONSTRAINT "video_terms_video_id_videos_id_fk" FOREIGN KEY ("video_id") REFERENCES "public"."videos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "video_tracks" ADD CONSTRAINT "video_tracks_video_id_videos_id_fk" FOREIGN KEY ("video_id") REFERENCES "public"."videos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vocab_books" ADD CONSTRAINT "vocab_books_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vocab_checkpoints" ADD CONSTRAINT "vocab_checkpoints_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vocab_entries" ADD CONSTRAINT "vocab_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "video_terms_in_title" ON "video_terms" USING gin ("in_title") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "video_terms_in_transcript" ON "video_terms" USING gin ("in_transcript") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "videos_by_pick" ON "videos" USING btree ("curated_at","id");--> statement-breakpoint
+CREATE INDEX "videos_by_category" ON "videos" USING btree ("category_id","curated_at","id");--> statement-breakpoint
+CREATE INDEX "videos_by_level" ON "videos" USING btree ("level","curated_at","id");--> statement-breakpoint
 CREATE INDEX "vocab_entries_user_id_version_index" ON "vocab_entries" USING btree ("user_id","version");
