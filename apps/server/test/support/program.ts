@@ -7,7 +7,7 @@ import { codeIn, signIn } from './client';
 /** The built program when TEST_PROGRAM names it, else its source. */
 const program = process.env.TEST_PROGRAM
   ? [process.env.TEST_PROGRAM]
-  : ['--import', import.meta.resolve('tsx'), packagePath('apps/server/src/cli/main.ts')];
+  : ['--import', 'tsx', packagePath('apps/server/src/cli/main.ts')];
 
 /** Runs `english-podcast` with these arguments. It resolves, with `exitCode`, on failure too. */
 export function runProgram(args: string[], env: Record<string, string> = {}) {
