@@ -32,7 +32,7 @@ words:
   gloss: 新西兰意外伤害赔偿机构
   exampleEn: ACC paid for most of my treatment.
   exampleZh: 我的治疗费大部分是 ACC 付的。
-  say: ay see see
+  say: A-C-C
 - word: claim
   gloss: 理赔申请
   exampleEn: The doctor sent in my claim.

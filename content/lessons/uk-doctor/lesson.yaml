@@ -45,7 +45,7 @@ words:
   gloss: 急诊科
   exampleEn: We waited four hours in A&E.
   exampleZh: 我们在急诊等了四个小时。
-  say: ay and ee
+  say: eigh and ee
 dialogueScript:
 - speaker: char
   textEn: Come in and take a seat. I don't think we've met, have we?

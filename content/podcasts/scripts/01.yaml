@@ -39,15 +39,18 @@ lines:
   - speaker: B
     en: I got up, read the news, and made some toast.
     zh: 我起了床，看了新闻，然后烤了面包。
+    say: { read: red }
   - speaker: A
     en: You read the news? Then you had your glasses at home.
     zh: 你看了新闻？那你在家的时候眼镜还在。
+    say: { read: red }
   - speaker: B
     en: True. Then I took the butter out of the fridge.
     zh: 对。然后我从冰箱里拿了黄油。
   - speaker: A
     en: What if you left them in there?
     zh: 会不会是落在冰箱里了？
+    say: { 落: 辣 }
   - speaker: B
     en: Impossible. I'm not that absent-minded. I never forget things.
     zh: 不可能。我没那么糊涂。我从来不忘事。

@@ -25,6 +25,7 @@ lines:
   - speaker: A
     en: I read that, as a rule of thumb, plants need water twice a week.
     zh: 我看书上说，一般来讲，植物一周要浇两次水。
+    say: { read: red }
   - speaker: B
     en: You watered it? For the whole month?
     zh: 你给它浇水了？浇了整整一个月？

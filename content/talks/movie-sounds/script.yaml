@@ -9,7 +9,7 @@ voices: { host: af_heart }
 scenes:
   - picture: { layout: "cover" }
     lines:
-      - { voice: host, en: "Close your eyes and think of a movie.", zh: "闭上眼睛，想一部电影。" }
+      - { voice: host, en: "Close your eyes and think of a movie.", zh: "闭上眼睛，想一部电影。", say: { Close: Cloze } }
       - { voice: host, en: "A man is walking in the snow, and you can hear every step.", zh: "一个男人走在雪地里，每一步你都听得清清楚楚。" }
       - { voice: host, en: "But here is a secret: that sound is probably not snow.", zh: "不过告诉你一个秘密：那多半不是雪的声音。" }
   - picture: { layout: "hero", icon: "mic", headline: "Voices come first", note: "Small sounds are added later" }
@@ -46,7 +46,7 @@ scenes:
         - { icon: "leaf", label: "You hear", note: "a vegetable" }
     lines:
       - { voice: host, en: "Do you need a bird? Shake a pair of gloves.", zh: "想要鸟飞的声音？抖一抖手套就行。" }
-      - { voice: host, en: "Do you need a horse? Use two halves of a coconut.", zh: "想要马蹄声？用两半椰子壳。" }
+      - { voice: host, en: "Do you need a horse? Use two halves of a coconut.", zh: "想要马蹄声？用两半椰子壳。", say: { Use: Yooz } }
       - { voice: host, en: "And for a broken bone, just break a fresh vegetable.", zh: "至于骨折的声音，掰断一根新鲜蔬菜就可以了。" }
   - picture: { layout: "hero", icon: "footsteps", headline: "Every walk is different", note: "Happy, tired, or afraid" }
     lines:

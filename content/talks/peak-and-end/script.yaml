@@ -47,10 +47,10 @@ scenes:
         - { icon: "images", label: "Remembering", note: "makes the choices" }
     lines:
       - { voice: host, en: "Kahneman concluded that each of us effectively harbors two selves, whose interests frequently diverge.", zh: "卡尼曼由此认为，我们每个人身上其实住着两个自我，而它们的利益常常不一致。" }
-      - { voice: host, en: "The experiencing self lives through every second, but has no say in what happens next.", zh: "“体验自我”亲历每一秒，却对接下来的事毫无发言权。" }
+      - { voice: host, en: "The experiencing self lives through every second, but has no say in what happens next.", zh: "“体验自我”亲历每一秒，却对接下来的事毫无发言权。", say: { lives: livz } }
       - { voice: host, en: "The remembering self clings to a few distorted snapshots, and makes all the decisions.", zh: "“记忆自我”抓着几张失真的快照不放，却包揽了所有决定。" }
   - picture: { layout: "quote", text: "Look after your endings." }
     lines:
       - { voice: host, en: "That is unsettling, but you can also turn it to your advantage.", zh: "这令人不安，但你也可以反过来利用它。" }
-      - { voice: host, en: "Wind down a grueling workout gently, or round off a tedious study session with something you relish.", zh: "艰苦的锻炼不妨舒缓地收尾，枯燥的学习不妨用你喜欢的内容来结束。" }
+      - { voice: host, en: "Wind down a grueling workout gently, or round off a tedious study session with something you relish.", zh: "艰苦的锻炼不妨舒缓地收尾，枯燥的学习不妨用你喜欢的内容来结束。", say: { Wind: Wined } }
       - { voice: host, en: "You won't have erased the effort, but you may have persuaded the editor to commission a sequel.", zh: "辛苦并不会因此抹去，但你也许已经说服了那位剪辑师再拍一部续集。" }

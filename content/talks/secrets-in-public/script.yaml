@@ -43,7 +43,7 @@ scenes:
   - picture: { layout: "hero", icon: "finger-print", headline: "Who is on the other end?", note: "Certificates guard against impostors" }
     lines:
       - { voice: host, en: "What prevents an impostor from posing as you, and mixing paint with me instead?", zh: "那怎么防止有人冒充你，来跟我调颜料呢？" }
-      - { voice: guest, en: "Nothing in the scheme itself, which is why websites also present certificates that vouch for their identity.", zh: "这个方案本身防不了，所以网站还要出示证书来证明自己的身份。" }
+      - { voice: guest, en: "Nothing in the scheme itself, which is why websites also present certificates that vouch for their identity.", zh: "这个方案本身防不了，所以网站还要出示证书来证明自己的身份。", say: { present: prezent } }
   - picture: { layout: "quote", text: "Easy to do. Hard to undo." }
     lines:
       - { voice: host, en: "And has anyone conclusively proved that the arithmetic can't be reversed efficiently?", zh: "那有没有人确凿地证明过，这种运算没法高效地倒推？" }

@@ -41,7 +41,7 @@ scenes:
         - { icon: "leaf", label: "Sugar" }
     lines:
       - { voice: host, en: "The missing ingredient was floating invisibly in front of his face.", zh: "他漏掉的那种原料，就无影无形地飘在他眼前。" }
-      - { voice: host, en: "Leaves take in carbon dioxide through tiny openings, and use sunlight to combine it with water.", zh: "叶子通过细小的气孔吸入二氧化碳，再借助阳光让它与水结合。" }
+      - { voice: host, en: "Leaves take in carbon dioxide through tiny openings, and use sunlight to combine it with water.", zh: "叶子通过细小的气孔吸入二氧化碳，再借助阳光让它与水结合。", say: { "use ": "yooz " } }
       - { voice: host, en: "The result is sugar, which the tree gradually turns into wood.", zh: "得到的是糖，树再慢慢把糖变成木头。" }
   - picture: { layout: "number", icon: "cloud", figure: "Over 90%", note: "of dry wood came from the air" }
     lines:

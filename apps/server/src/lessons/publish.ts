@@ -3,8 +3,7 @@ import type { Context } from '../context';
 import { importRecording } from '../publishing/recordings';
 import { invalidField, type Submission } from '../publishing/submission';
 import { recordClip } from '../speech/clip';
-import { synthesizerOf } from '../speech/synthesizer';
-import type { Speak } from '../speech/utterance';
+import { studioOf, type Studio } from '../speech/studio';
 import { nearestAccent, WORD_VOICES } from '../speech/voices';
 import { saveLesson, type LessonMedia } from './library';
 
@@ -24,20 +23,20 @@ export async function publishLesson(context: Context, submission: Submission<Les
   const illustration = readIllustration(files.get('illustration'));
   const synthetic = !audioFields(content).some((field) => files.has(field));
   const audio = synthetic
-    ? await speakWords(synthesizerOf(context).speak, content)
-    : await importWords(submission);
+    ? await speakWords(studioOf(context), content)
+    : await importWords(context, submission);
   return saveLesson(context, content, { illustration, audio, synthetic });
 }
 
-export async function speakWords(speak: Speak, { country, words }: LessonDraft): Promise<Buffer[]> {
+export async function speakWords(studio: Studio, { country, words }: LessonDraft): Promise<Buffer[]> {
   const audio = [];
   for (const { word, say } of words) {
-    audio.push(await recordClip(speak, say ?? word, WORD_VOICES[nearestAccent(country)]));
+    audio.push(await recordClip(studio, say ?? word, WORD_VOICES[nearestAccent(country)]));
   }
   return audio;
 }
 
-async function importWords({ content, files }: Submission<LessonDraft>): Promise<Buffer[]> {
+async function importWords(context: Context, { content, files }: Submission<LessonDraft>): Promise<Buffer[]> {
   const audio = [];
   for (const [index, field] of audioFields(content).entries()) {
     const upload = files.get(field);
@@ -47,7 +46,7 @@ async function importWords({ content, files }: Submission<LessonDraft>): Promise
         field,
         `"${content.words[index]?.word}" has no recording: record every word or none`,
       );
-    audio.push(await importRecording(field, upload, MAX_RECORDING_SECONDS));
+    audio.push(await importRecording(context, field, upload, MAX_RECORDING_SECONDS));
   }
   return audio;
 }

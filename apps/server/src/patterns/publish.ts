@@ -3,7 +3,7 @@ import type { Context } from '../context';
 import { importRecording } from '../publishing/recordings';
 import { invalidField, type Submission } from '../publishing/submission';
 import { recordClip } from '../speech/clip';
-import { synthesizerOf } from '../speech/synthesizer';
+import { studioOf } from '../speech/studio';
 import { WORD_VOICES } from '../speech/voices';
 import { patternPhrases, savePatterns } from './library';
 import { plainWords } from './usage';
@@ -21,8 +21,8 @@ export async function publishPattern(
   }
   const upload = files.get('audio');
   const audio = upload
-    ? await importRecording('audio', upload, MAX_RECORDING_SECONDS)
-    : await recordClip(synthesizerOf(context).speak, content.spoken, WORD_VOICES.us);
+    ? await importRecording(context, 'audio', upload, MAX_RECORDING_SECONDS)
+    : await recordClip(studioOf(context), content.spoken, WORD_VOICES.us);
   const [pattern] = await savePatterns(context, [{ draft: content, audio }]);
   return pattern!;
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import type { Job } from '../jobs/jobs';
 import { runFfmpeg } from '../speech/ffmpeg';
-import { synthesizerOf } from '../speech/synthesizer';
+import { studioOf } from '../speech/studio';
 import type { Speak } from '../speech/utterance';
 import { fillDate, hasEpisodeOn } from './library';
 import { nextScript } from './nextScript';
@@ -12,16 +12,17 @@ import { recordPasses } from './recording';
 async function makeEpisode(context: Context, date: string, signal: AbortSignal): Promise<void> {
   const chosen = await nextScript(context, signal);
   if (!chosen) return;
+  const studio = studioOf(context);
   // Without ffmpeg, fail before minutes of speech and not after.
-  await runFfmpeg(['-version']);
+  await runFfmpeg(studio.ffmpegPath, ['-version']);
   const speak: Speak = (request) => {
     signal.throwIfAborted();
-    return synthesizerOf(context).speak(request);
+    return studio.speak(request);
   };
   await fillDate(context, {
     ...chosen,
     date,
-    recordings: await recordPasses(speak, chosen.script),
+    recordings: await recordPasses({ ...studio, speak }, chosen.script),
     synthetic: true,
   });
 }

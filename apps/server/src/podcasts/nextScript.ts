@@ -1,6 +1,6 @@
 import type { PodcastScript } from '@english-podcast/core/wire/podcasts';
 import { sql } from 'drizzle-orm';
-import { createChatClient } from '../chat/client';
+import { chatClientFor } from '../chat/client';
 import type { Context } from '../context';
 import { releasedPatterns } from '../patterns/library';
 import { readStarterScripts } from './starterFiles';
@@ -17,7 +17,6 @@ interface ChosenScript {
 
 /** A newly written script, or else the next starter script not yet spoken. */
 export async function nextScript(context: Context, signal: AbortSignal): Promise<ChosenScript | undefined> {
-  const { CHAT_URL, CHAT_MODEL, CHAT_API_KEY, STARTER_LIBRARY } = context.settings;
   const history = await context.db
     .select({
       starter: episodeRows.starter,
@@ -27,14 +26,14 @@ export async function nextScript(context: Context, signal: AbortSignal): Promise
     .from(episodeRows)
     .orderBy(episodeRows.date);
 
-  if (CHAT_URL) {
+  const chat = chatClientFor(context.settings);
+  if (chat) {
     const lastTaught = (number: number) => history.findLastIndex(({ patterns }) => patterns.includes(number));
     const patterns = (await releasedPatterns(context))
       .sort((a, b) => lastTaught(a.number) - lastTaught(b.number))
       .slice(0, PATTERNS_A_DAY);
     const recentTitles = history.slice(-RECENT_TITLES).map(({ title }) => title);
     try {
-      const chat = createChatClient({ url: CHAT_URL, model: CHAT_MODEL, apiKey: CHAT_API_KEY });
       return { script: await writeScript(chat, { patterns, recentTitles }, signal) };
     } catch (error) {
       signal.throwIfAborted();
@@ -42,7 +41,7 @@ export async function nextScript(context: Context, signal: AbortSignal): Promise
     }
   }
 
-  const scripts = STARTER_LIBRARY ? await readStarterScripts() : [];
+  const scripts = context.settings.STARTER_LIBRARY ? await readStarterScripts() : [];
   const unspoken = scripts.find(({ name }) => !history.some(({ starter }) => starter === name));
   return unspoken && { script: unspoken, starter: unspoken.name };
 }

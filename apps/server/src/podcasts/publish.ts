@@ -4,7 +4,7 @@ import { patternPhrases } from '../patterns/library';
 import { importRecording } from '../publishing/recordings';
 import { invalidField, type Submission } from '../publishing/submission';
 import { mp3DurationMs } from '../speech/mp3';
-import { synthesizerOf } from '../speech/synthesizer';
+import { studioOf } from '../speech/studio';
 import { replaceEpisode } from './library';
 import { recordPasses, type Language, type PassRecording } from './recording';
 import type { EpisodeRow } from './tables';
@@ -25,12 +25,13 @@ export async function publishEpisode(
   const script = { title, titleZh, patterns, lines };
   const synthetic = submission.files.size === 0;
   const recordings = synthetic
-    ? await recordPasses(synthesizerOf(context).speak, script)
-    : { en: await importPass(submission, 'en'), zh: await importPass(submission, 'zh') };
+    ? await recordPasses(studioOf(context), script)
+    : { en: await importPass(context, submission, 'en'), zh: await importPass(context, submission, 'zh') };
   return replaceEpisode(context, { date, script, recordings, synthetic });
 }
 
 async function importPass(
+  context: Context,
   { content, files }: Submission<PodcastDraft>,
   language: Language,
 ): Promise<PassRecording> {
@@ -45,7 +46,7 @@ async function importPass(
     );
   }
 
-  const audio = await importRecording(field, upload, MAX_RECORDING_SECONDS);
+  const audio = await importRecording(context, field, upload, MAX_RECORDING_SECONDS);
   const durationMs = mp3DurationMs(audio.length);
   times.forEach(([startMs, endMs], index) => {
     const path = `times.${language}.${index}`;

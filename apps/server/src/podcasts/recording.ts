@@ -1,7 +1,9 @@
 import type { PodcastScript } from '@english-podcast/core/wire/podcasts';
 import { encodeMp3 } from '../speech/mp3';
+import { respelled } from '../speech/respelling';
+import type { Studio } from '../speech/studio';
 import { recordTrack } from '../speech/track';
-import type { Speak, TimeRange } from '../speech/utterance';
+import type { TimeRange } from '../speech/utterance';
 import { PODCAST_VOICES } from '../speech/voices';
 
 export type Language = 'en' | 'zh';
@@ -17,23 +19,23 @@ export interface PassRecording {
   times: TimeRange[];
 }
 
-async function recordPass(speak: Speak, script: PodcastScript, language: Language): Promise<PassRecording> {
+async function recordPass(studio: Studio, script: PodcastScript, language: Language): Promise<PassRecording> {
   const lines = script.lines.map((line) => ({
-    text: line[language],
+    text: respelled(line[language], line.say),
     voice: PODCAST_VOICES[language][line.speaker],
     speed: SPEEDS[language],
     pauseBeforeMs: TURN_PAUSE_MS,
   }));
-  const track = await recordTrack(speak, lines, PASS_END_PAUSE_MS);
+  const track = await recordTrack(studio.speak, lines, PASS_END_PAUSE_MS);
   return {
-    audio: await encodeMp3(track.samples),
+    audio: await encodeMp3(studio.ffmpegPath, track.samples),
     times: track.lines.map(({ startMs, endMs }) => [startMs, endMs]),
   };
 }
 
 export async function recordPasses(
-  speak: Speak,
+  studio: Studio,
   script: PodcastScript,
 ): Promise<Record<Language, PassRecording>> {
-  return { en: await recordPass(speak, script, 'en'), zh: await recordPass(speak, script, 'zh') };
+  return { en: await recordPass(studio, script, 'en'), zh: await recordPass(studio, script, 'zh') };
 }

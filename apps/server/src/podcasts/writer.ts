@@ -64,7 +64,9 @@ function acceptScript(answer: string, { patterns }: Brief): PodcastScript {
   const written = parseOrExplain(podcastScriptSchema.omit({ patterns: true }), json, 'The script');
   const problem = findProblem(written.lines, patterns);
   if (problem) throw new Error(`The script ${problem}.`);
-  return { ...written, patterns: patterns.map(({ number }) => number) };
+  // A model's own `say` could make the voice depart from the transcript.
+  const lines = written.lines.map(({ speaker, en, zh }) => ({ speaker, en, zh }));
+  return { ...written, lines, patterns: patterns.map(({ number }) => number) };
 }
 
 function findProblem(lines: PodcastScript['lines'], patterns: Brief['patterns']): string | undefined {

@@ -1,4 +1,5 @@
 import { encodeMp3 } from './mp3';
+import type { Studio } from './studio';
 import { recordTrack } from './track';
 import type { Speak } from './utterance';
 
@@ -16,6 +17,10 @@ export async function speakClip(speak: Speak, text: string, voice: string): Prom
   return track.samples;
 }
 
-export async function recordClip(speak: Speak, text: string, voice: string): Promise<Buffer> {
-  return encodeMp3(await speakClip(speak, text, voice));
+export async function recordClip(
+  { speak, ffmpegPath }: Studio,
+  text: string,
+  voice: string,
+): Promise<Buffer> {
+  return encodeMp3(ffmpegPath, await speakClip(speak, text, voice));
 }

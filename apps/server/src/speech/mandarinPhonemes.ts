@@ -1,6 +1,6 @@
 import Nzh from 'nzh';
-import { pinyin } from 'pinyin-pro';
 import { transcribeEnglish } from './englishPhonemes';
+import { readHanzi } from './mandarinReadings';
 
 // prettier-ignore
 const INITIALS: Record<string, string> = {
@@ -47,7 +47,7 @@ function spellFigures(text: string): string {
 }
 
 function transcribeHanzi(hanzi: string): string {
-  const syllables = pinyin(hanzi, { type: 'array', toneType: 'num' }).map(transcribeSyllable);
+  const syllables = readHanzi(hanzi).map(transcribeSyllable);
   return [...words.segment(hanzi)]
     .map(({ segment }) => syllables.splice(0, [...segment].length).join(''))
     .join(' ');

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { transcribeEnglish } from '../../src/speech/englishPhonemes';
 import { transcribeMandarin } from '../../src/speech/mandarinPhonemes';
+import { readHanzi } from '../../src/speech/mandarinReadings';
 import { findWordSpans } from '../../src/speech/phonemeSpans';
 import { spokenForm } from '../../src/speech/spokenForm';
 import { recordTrack } from '../../src/speech/track';
@@ -72,6 +73,17 @@ test.each([
   ['12', 'ʂɨ↗ɚ↘'],
 ])('Mandarin %s becomes %s', async (text, phonemes) => {
   expect(await transcribeMandarin(text)).toBe(phonemes);
+});
+
+test.each([
+  ['我得走', 'dei3'],
+  ['写得好', 'de0'],
+  ['我得到', 'de2'],
+  ['他只吃', 'zhi3'],
+  ['两只猫', 'zhi1'],
+  ['在行不通', 'xing2'],
+])('the second character of %s is read %s', (hanzi, reading) => {
+  expect(readHanzi(hanzi)[1]).toBe(reading);
 });
 
 test("word times follow the model's durations and the line's place in the track", async () => {

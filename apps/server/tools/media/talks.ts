@@ -1,9 +1,11 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { respellingsSchema } from '@english-podcast/core/wire/bilingual';
 import { parse } from 'yaml';
 import { z } from 'zod';
 import { packagePath } from '../../src/paths';
-import type { Speak } from '../../src/speech/utterance';
+import { respelled } from '../../src/speech/respelling';
+import type { Studio } from '../../src/speech/studio';
 import { recordTrack, type TrackLine } from '../../src/speech/track';
 import { renderScene, renderThumbnail } from '../pictures/render';
 import { pictureSchema } from '../pictures/schema';
@@ -22,23 +24,25 @@ const talkSchema = z.object({
   scenes: z.array(
     z.object({
       picture: pictureSchema,
-      lines: z.array(z.object({ voice: z.string(), en: z.string() })).min(1),
+      lines: z
+        .array(z.object({ voice: z.string(), en: z.string(), say: respellingsSchema.optional() }))
+        .min(1),
     }),
   ),
 });
 type Talk = z.infer<typeof talkSchema>;
 
-export async function buildTalks(speak: Speak, only: string[]): Promise<void> {
+export async function buildTalks(studio: Studio, only: string[]): Promise<void> {
   const folders = await readdir(TALKS_FOLDER, { withFileTypes: true });
   const all = folders.filter((folder) => folder.isDirectory()).map((folder) => folder.name);
   for (const id of only.length > 0 ? only : all) {
     const script = await readFile(join(TALKS_FOLDER, id, 'script.yaml'), 'utf8');
-    await buildTalk(speak, talkSchema.parse(parse(script)));
+    await buildTalk(studio, talkSchema.parse(parse(script)));
   }
 }
 
-async function buildTalk(speak: Speak, talk: Talk): Promise<void> {
-  const track = await recordTrack(speak, spokenLines(talk), CLOSING_PAUSE_MS);
+async function buildTalk(studio: Studio, talk: Talk): Promise<void> {
+  const track = await recordTrack(studio.speak, spokenLines(talk), CLOSING_PAUSE_MS);
   const slides = [];
   let firstLine = 0;
   for (const [index, scene] of talk.scenes.entries()) {
@@ -47,7 +51,7 @@ async function buildTalk(speak: Speak, talk: Talk): Promise<void> {
     firstLine += scene.lines.length;
   }
   const timings = { durationMs: track.durationMs, lines: track.lines };
-  await save(join(TALKS_FOLDER, talk.id, 'video.mp4'), await encodeVideo(slides, track));
+  await save(join(TALKS_FOLDER, talk.id, 'video.mp4'), await encodeVideo(studio.ffmpegPath, slides, track));
   await save(join(TALKS_FOLDER, talk.id, 'thumbnail.jpg'), await renderThumbnail(talk));
   await save(join(TALKS_FOLDER, talk.id, 'timings.json'), `${JSON.stringify(timings)}\n`);
 }
@@ -58,7 +62,7 @@ function spokenLines({ id, scenes, voices, speed }: Talk): TrackLine[] {
       const voice = voices[line.voice];
       if (!voice) throw new Error(`${id}: the voice "${line.voice}" is not listed under voices`);
       return {
-        text: line.en,
+        text: respelled(line.en, line.say),
         voice,
         speed,
         pauseBeforeMs: linePauseMs(speed) + (index === 0 ? SCENE_CHANGE_MS : 0),

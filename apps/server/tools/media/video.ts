@@ -14,7 +14,7 @@ export interface Slide {
   startMs: number;
 }
 
-export async function encodeVideo(slides: Slide[], track: Track): Promise<Buffer> {
+export async function encodeVideo(ffmpegPath: string, slides: Slide[], track: Track): Promise<Buffer> {
   const folder = await mkdtemp(join(tmpdir(), 'talk-'));
   try {
     const playlist = slides.map(({ startMs }, index) => {
@@ -33,7 +33,7 @@ export async function encodeVideo(slides: Slide[], track: Track): Promise<Buffer
       '-c:a aac -b:a 56k -movflags +faststart -fflags +bitexact',
       `-t ${track.durationMs / 1000} video.mp4`,
     ];
-    await execa('ffmpeg', options.join(' ').split(' '), { cwd: folder });
+    await execa(ffmpegPath, options.join(' ').split(' '), { cwd: folder });
     return await readFile(join(folder, 'video.mp4'));
   } finally {
     await rm(folder, { recursive: true });

@@ -14,3 +14,6 @@ export const chineseTextSchema = z
   .regex(/[\u4e00-\u9fff]/, 'must be written in Chinese');
 
 export const sentencePairSchema = z.object({ en: englishTextSchema, zh: chineseTextSchema });
+
+/** Respells parts of a line for the synthetic voice, such as `{read: red}`. */
+export const respellingsSchema = z.record(z.string().min(1).max(60), z.string().min(1).max(60));

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { chineseTextSchema, englishTextSchema, sentencePairSchema } from './bilingual';
+import { chineseTextSchema, englishTextSchema, respellingsSchema, sentencePairSchema } from './bilingual';
 import { dateSchema } from './date';
 import { patternSchema } from './patterns';
 import { keyWordSchema } from './subtitles';
@@ -13,7 +13,7 @@ export const podcastScriptSchema = z.object({
   /** Numbers of the patterns that the dialogue uses. */
   patterns: z.array(z.int().min(1).max(9999)).max(20).default([]),
   lines: z
-    .array(sentencePairSchema.extend({ speaker: speakerSchema }))
+    .array(sentencePairSchema.extend({ speaker: speakerSchema, say: respellingsSchema.optional() }))
     .min(2)
     .max(40),
 });
