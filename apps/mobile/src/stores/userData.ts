@@ -1,6 +1,7 @@
 import type { Entitlement } from '@english-podcast/core/wire/billing';
 import { eraseResponseCache } from '../lib/responseCache';
 import { eraseUserStorage } from '../lib/storage';
+import { eraseDownloads } from '../services/downloads';
 import { closeActivity, openActivity } from './activity';
 import { closeEntitlement, openEntitlement } from './entitlement';
 import { dismissToast } from './toast';
@@ -20,5 +21,5 @@ export function closeUserData(): void {
 }
 
 export async function eraseUserData(userId: string): Promise<void> {
-  await Promise.all([eraseUserStorage(userId), eraseResponseCache(userId)]);
+  await Promise.all([eraseUserStorage(userId), eraseResponseCache(userId), eraseDownloads(userId)]);
 }
