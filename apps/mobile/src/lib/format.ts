@@ -6,3 +6,7 @@ export function formatClock(ms: number): string {
   const minutes = Math.floor(total / 60) % 60;
   return `${hours > 0 ? `${hours}:${pad(minutes)}` : minutes}:${pad(total % 60)}`;
 }
+
+export function formatDate(time: string | number, language: string): string {
+  return new Date(time).toLocaleDateString(language, { year: 'numeric', month: 'short', day: 'numeric' });
+}

@@ -1,5 +1,6 @@
 import { type ComponentType, useEffect } from 'react';
 import { create } from 'zustand';
+import { StillFlame } from '../components/home/StillFlame';
 import { FailureState, LoadingState } from '../components/ui/StateView';
 import type { laterScreens } from './laterScreens';
 
@@ -25,4 +26,10 @@ export function later(name: keyof LaterScreens): ComponentType {
     const Screen = screens[name]() as ComponentType;
     return <Screen {...props} />;
   };
+}
+
+/** Stands still until the second download has come. */
+export function LaterFlame() {
+  const Flame = useLaterScreens(({ screens }) => screens?.StreakFlame()) ?? StillFlame;
+  return <Flame />;
 }

@@ -1,3 +1,4 @@
+import { StreakFlame } from '../components/home/StreakFlame';
 import { BookScreen } from '../screens/BookScreen';
 import { CountriesScreen } from '../screens/CountriesScreen';
 import { DialogueScreen } from '../screens/DialogueScreen';
@@ -41,4 +42,6 @@ export const laterScreens = {
   Game: () => GameScreen,
   GameResult: () => GameResultScreen,
   Paywall: () => PaywallScreen,
+  // Not a screen, but it needs Reanimated, which is too large for the first download.
+  StreakFlame: () => StreakFlame,
 };

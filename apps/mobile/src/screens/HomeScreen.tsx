@@ -1,9 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BadgeTeaser } from '../components/home/BadgeTeaser';
+import { Greeting } from '../components/home/Greeting';
+import { ReviewPrompt, StorageNotices } from '../components/home/Notices';
+import { WaysToLearn } from '../components/home/WaysToLearn';
+import { Logo } from '../components/ui/Logo';
 import { Screen } from '../components/ui/Screen';
+import { space } from '../lib/theme';
+import { LaterFlame } from '../navigation/later';
 
 export function HomeScreen() {
+  const { t } = useTranslation();
   return (
-    <Screen title="Home" isTab>
-      {null}
+    <Screen
+      isTab
+      title={t('common.appName')}
+      leading={
+        <View style={styles.logo}>
+          <Logo size={32} />
+        </View>
+      }
+    >
+      <StorageNotices />
+      <Greeting litFlame={<LaterFlame />} />
+      <ReviewPrompt />
+      <WaysToLearn />
+      <BadgeTeaser />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  logo: { marginRight: space.sm },
+});

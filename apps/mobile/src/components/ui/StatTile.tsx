@@ -5,7 +5,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface Props {
-  value: string | number;
+  /** Undefined while it is not known, which shows as a dash. */
+  value: string | number | undefined;
   label: string;
   tone: Tone;
   /** Drawn before the number. */
@@ -22,7 +23,7 @@ export function StatTile({ value, label, tone, symbol, onPress, testID }: Props)
       <View style={styles.figure}>
         {symbol}
         <Text variant="heading" color={strong} testID={testID}>
-          {value}
+          {value ?? '–'}
         </Text>
       </View>
       <Text variant="caption" color={text} centered>

@@ -1,3 +1,40 @@
 import { bilingual } from '../bilingual';
 
-export const home = bilingual({}, {});
+export const home = bilingual(
+  {
+    greeting: 'Hello, {{name}}',
+    greetingWithoutName: 'Hello',
+    startStreak: 'One minute of listening starts a streak.',
+    keepStreak: 'Learn a little today to keep your streak.',
+    doneToday: 'Today counts towards your streak.',
+    streak: 'Day streak',
+    words: 'Saved words',
+    due: 'Reviews due',
+    dueToday_one: '{{count}} word is waiting for you.',
+    dueToday_other: '{{count}} words are waiting for you.',
+    reviewNow: 'Review now',
+    videos: { title: 'Find a video', caption: 'Talks and interviews in six topics' },
+    lessons: { title: 'Scene lessons', caption: 'Daily life in six countries' },
+    patterns: { title: 'Sentence patterns', caption: 'How people really say it' },
+    nextBadge: 'Next badge',
+    allBadges: 'Every badge is yours',
+  },
+  {
+    greeting: '你好，{{name}}',
+    greetingWithoutName: '你好',
+    startStreak: '听满一分钟，就能点亮连续学习。',
+    keepStreak: '今天再学一会儿，别让火苗熄灭。',
+    doneToday: '今天已打卡，继续保持。',
+    streak: '连续天数',
+    words: '生词本',
+    due: '待复习',
+    dueToday_one: '有 {{count}} 个单词该复习了。',
+    dueToday_other: '有 {{count}} 个单词该复习了。',
+    reviewNow: '去复习',
+    videos: { title: '找个视频看', caption: '六大主题的演讲和访谈' },
+    lessons: { title: '场景课', caption: '六个英语国家的日常生活' },
+    patterns: { title: '地道句型', caption: '母语者真正会说的话' },
+    nextBadge: '下一枚徽章',
+    allBadges: '徽章已全部集齐',
+  },
+);
