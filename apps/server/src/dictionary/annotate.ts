@@ -39,15 +39,15 @@ function wordsOf(text: string) {
 export function annotate(textEn: string, textZh?: string): Token[] {
   const words = wordsOf(textEn);
   const readings = chooseReadings(words);
-  const tagged = words.map((word, index) => ({ ...word, reading: readings[index] ?? FIGURE }));
+  const tagged = words.map((word, index) => Object.assign(word, { reading: readings[index] ?? FIGURE }));
   const trustCapitals = capitalsMarkNames(words.map(({ token }) => token.text));
 
   const tokens = tagged.map(({ token: { text, start, isWord }, key, reading, opensSentence }): Token => {
     if (!isWord) return { text, start, lemma: null };
-    if (findRecord(key)?.isName) return { text, start, lemma: key, isName: true };
-    const { lemma, pos } = reading;
+    if (findRecord(key)?.naming === 'always') return { text, start, lemma: key, isName: true };
+    const { lemma } = reading;
     const token: Token = { text, start, lemma };
-    const sense = chooseSense(findRecord(lemma)?.senses ?? [], pos, textZh);
+    const sense = chooseSense(findRecord(lemma)?.senses ?? [], reading, textZh);
     if (sense > 0) token.sense = sense;
     if (isName(text, lemma, trustCapitals && !opensSentence)) token.isName = true;
     return token;

@@ -1,7 +1,7 @@
 import { wordKey } from '@english-podcast/core/text/tokens';
 import type { DictionaryEntry, Sense } from '@english-podcast/core/wire/dictionary';
 import { likeliest, readingsOf } from './readings';
-import type { WordRecord } from './record';
+import { UNRANKED, type WordRecord } from './record';
 import { findRecord } from './store';
 
 const GLOSS_SENSES = 3;
@@ -9,12 +9,15 @@ const MAX_COMPOUND_PARTS = 5;
 const MAX_KEY_LENGTH = 100;
 /** How much commoner (as a natural logarithm) an inflection must be to displace a headword spelt the same. */
 const HEADWORD_ADVANTAGE = 0.7;
+/** Word lists hold "crowded" and "worried" as words of their own. */
+const ADJECTIVE_ADVANTAGE = 2.5;
 
 function glossOf(senses: Sense[]): string {
-  return senses
-    .slice(0, GLOSS_SENSES)
-    .map(({ pos, zh }) => `${pos} ${zh}`.trim())
-    .join(' / ');
+  return senses.slice(0, GLOSS_SENSES).reduce((gloss, { pos, zh }, index) => {
+    const labelled = `${pos} ${zh}`.trim();
+    if (index === 0) return labelled;
+    return pos === senses[index - 1]?.pos ? `${gloss}；${zh}` : `${gloss} / ${labelled}`;
+  }, '');
 }
 
 function headwordRecord(key: string): WordRecord | undefined {
@@ -42,8 +45,14 @@ function compoundEntry(key: string): DictionaryEntry | undefined {
 
 /** With no sentence to go by, "building" stays a word of its own while "saw" is taken for "see". */
 function lemmaOf(key: string): string {
+  const record = headwordRecord(key);
+  const isContraction = key.includes("'") && (record?.rank ?? UNRANKED) < UNRANKED;
+  if (isContraction) return key;
+
+  const isAdjective = key.endsWith('ed') && record?.senses[0]?.pos === 'adj.';
+  const advantage = isAdjective ? ADJECTIVE_ADVANTAGE : HEADWORD_ADVANTAGE;
   const favoured = readingsOf(key).map((reading) =>
-    reading.lemma === key ? { ...reading, weight: reading.weight + HEADWORD_ADVANTAGE } : reading,
+    reading.lemma === key ? { ...reading, weight: reading.weight + advantage } : reading,
   );
   return likeliest(favoured).lemma;
 }

@@ -23,12 +23,15 @@ export function capitalsMarkNames(words: string[]): boolean {
 export function isName(text: string, lemma: string, capitalCounts: boolean): boolean {
   if (ALWAYS_CAPITALISED.has(lemma) || FUNCTION_WORDS.has(lemma)) return false;
   const record = findRecord(lemma);
-  if (record?.isName) return true;
+  if (record?.naming === 'always') return true;
   if (!CAPITALISED.test(text)) return false;
   if (!record) return capitalCounts || !entryOf(lemma);
 
+  if (record.naming === 'capital' && text.toLowerCase().replace(/['’]s$/, '') === lemma) return true;
+
   const isObscure = record.rank >= UNRANKED && record.band === HARDEST_BAND;
   if (isObscure) return capitalCounts || record.headword !== record.key || record.spokenCount === 0;
+  if (/^\p{Lu}\p{Ll}/u.test(record.headword) && record.band === HARDEST_BAND) return true;
   const isVocabularyWithCapital = record.headword !== record.key || !/\p{Ll}/u.test(text);
   return capitalCounts && !isVocabularyWithCapital;
 }

@@ -24,6 +24,13 @@ const PRONOUN_CLASSES = new Set<WordClass>(['object', 'subject', 'singularSubjec
 const MODIFIER_CLASSES = new Set<WordClass>(['determiner', 'adjective', 'number', ...NOUN_CLASSES]);
 const PREPOSITION_LIKE = new Set(['in', 'on', 'over', 'through', 'around', 'about', 'across', 'by', 'along']);
 
+/** Before a noun these are only their words: "go on a trip", "for good reasons", "at all times". */
+const TAKE_NO_OBJECT = new Set(
+  `go on,come on,move on,move in,move out,hang on,hold on,catch on,step in,step down,sleep in,sink in,give in,kick in,
+   come over,come around,go off,go down,go up,run out,get by,grow on,for good,at all,at first,in general,in common,in public,in person,
+   on average,on time,on track,after all`.split(/,\s*/),
+);
+
 function fits(part: string, { key, reading }: TaggedWord): boolean {
   if (part === "one's" || part === "someone's") return POSSESSIVE.test(key);
   if (part === 'oneself') return REFLEXIVE.test(key);
@@ -65,6 +72,11 @@ function matchParts([part, ...rest]: string[], words: TaggedWord[], at: number):
   return members && [at, ...members];
 }
 
+function isBeforeNoun(words: TaggedWord[], at: number): boolean {
+  const next = words[at + 1];
+  return next !== undefined && !next.followsPause && MODIFIER_CLASSES.has(next.reading.wordClass);
+}
+
 /** In "put it on the table", "on" opens a place and is no particle of "put on". */
 function opensNounPhrase(words: TaggedWord[], particleAt: number): boolean {
   return (
@@ -79,6 +91,7 @@ function matchPhrase(
 ): number[] | undefined {
   const rest = phrase.split(' ').slice(1);
   const joined = matchParts(rest, words, at + 1);
+  if (joined && TAKE_NO_OBJECT.has(phrase) && isBeforeNoun(words, at + rest.length)) return undefined;
   if (joined || !isSeparable) return joined && [at, ...joined];
   const split = matchAfterObject(rest, words, at + 1);
   return split && !opensNounPhrase(words, split.at(-1) ?? at) ? [at, ...split] : undefined;

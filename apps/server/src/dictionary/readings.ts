@@ -22,7 +22,7 @@ const PARTICIPLE_VERB_SHARE = 0.6;
 /** "Better" and "best" compare "good" more often than "well". */
 const GOOD_OVER_WELL = 0.7;
 
-const recent = new LRUCache<string, Reading[]>({ max: 12_000 });
+const recent = new LRUCache<string, Reading[]>({ max: 8000 });
 
 function partsOfSpeech(record: WordRecord): string[] {
   return [...new Set(record.senses.map(({ pos }) => pos))];

@@ -2,6 +2,8 @@ import type { ExamTag, Sense } from '@english-podcast/core/wire/dictionary';
 
 export type Inflection = 'plural' | 'third' | 'past' | 'ing' | 'degree';
 
+export type Naming = 'always' | 'capital' | 'rarely';
+
 export interface Base {
   lemma: string;
   inflection: Inflection;
@@ -25,8 +27,8 @@ export interface WordRecord {
   rank: number;
   /** Occurrences of this very spelling in 51 million words of subtitles. */
   spokenCount: number;
-  /** Whether the spelling is a name even where no capital shows it. */
-  isName: boolean;
+  /** "London" is always a name; "Jack" is one whenever it has a capital, even at a sentence's start. */
+  naming: Naming;
   bases: Base[];
   /** Scales the spelling's own senses against its bases: high for "amazing", low for "growing". */
   standing: number;
@@ -45,7 +47,7 @@ type Row = [
   band: number,
   rank: number,
   spokenCount: number,
-  isName: number,
+  naming: Naming,
   bases: [string, Inflection][],
   standing: number,
   phrases: [string, number][],
@@ -61,7 +63,7 @@ export function encodeRecord(record: WordRecord): string {
     record.band,
     record.rank,
     record.spokenCount,
-    Number(record.isName),
+    record.naming,
     record.bases.map(({ lemma, inflection }) => [lemma, inflection]),
     record.standing,
     record.phrases.map(({ phrase, isSeparable }) => [phrase, Number(isSeparable)]),
@@ -71,7 +73,7 @@ export function encodeRecord(record: WordRecord): string {
 
 export function decodeRecord(key: string, text: string): WordRecord {
   const row = JSON.parse(text) as Row;
-  const [headword, phonetic, senses, tags, forms, band, rank, spokenCount, isName, bases, standing, phrases] =
+  const [headword, phonetic, senses, tags, forms, band, rank, spokenCount, naming, bases, standing, phrases] =
     row;
   return {
     key,
@@ -83,7 +85,7 @@ export function decodeRecord(key: string, text: string): WordRecord {
     band,
     rank,
     spokenCount,
-    isName: isName === 1,
+    naming,
     bases: bases.map(([lemma, inflection]) => ({ lemma, inflection })),
     standing,
     phrases: phrases.map(([phrase, separable]) => ({ phrase, isSeparable: separable === 1 })),

@@ -1,26 +1,48 @@
 import type { Sense } from '@english-podcast/core/wire/dictionary';
+import type { Reading } from './readings';
 
+const PLURAL_ONLY = /用复数/;
 const POS_FITS = 2;
+const PLURAL_FITS = 0.25;
 /** A whole Chinese word in the translation outweighs the tagger; one character only breaks a tie. */
 const WORD_TRANSLATED = 2.5;
 const CHARACTER_TRANSLATED = 0.5;
 
-function translationEvidence({ zh }: Sense, textZh: string): number {
-  const terms = zh.replace(/（[^）]*）|\([^)]*\)/g, '').split(/[^\p{Script=Han}]+/u);
-  let evidence = 0;
-  for (const term of terms) {
-    const stem = term.replace(/^使(?=.)|(?<=.)[的地]$/g, '');
-    if (!stem || !textZh.includes(stem)) continue;
-    evidence = Math.max(evidence, stem.length > 1 ? WORD_TRANSLATED : CHARACTER_TRANSLATED);
+const stemsOfSense = new WeakMap<Sense, string[]>();
+
+/** The sense's Chinese words as a translation would hold them: without notes, a leading 使 or a final 的. */
+function stemsOf(sense: Sense): string[] {
+  let stems = stemsOfSense.get(sense);
+  if (!stems) {
+    const terms = sense.zh.replace(/（[^）]*）|\([^)]*\)/g, '').match(/\p{Script=Han}+/gu) ?? [];
+    stems = terms.map((term) => term.replace(/^使(?=..)|(?<=.)[的地]$/g, ''));
+    stemsOfSense.set(sense, stems);
   }
-  return evidence;
+  return stems;
 }
 
-/** The index of the sense that a line uses, from the word's part of speech and the line's Chinese. */
-export function chooseSense(senses: Sense[], pos: string | undefined, textZh: string | undefined): number {
+function translationEvidence(sense: Sense, textZh: string): number {
+  const translated = stemsOf(sense).filter((stem) => textZh.includes(stem));
+  if (translated.length === 0) return 0;
+  return translated.some((stem) => stem.length > 1) ? WORD_TRANSLATED : CHARACTER_TRANSLATED;
+}
+
+function grammarEvidence({ pos, zh }: Sense, reading: Reading): number {
+  const fit = pos === reading.pos ? POS_FITS : 0;
+  if (!PLURAL_ONLY.test(zh)) return fit;
+  return reading.wordClass === 'plural' ? fit + PLURAL_FITS : fit - POS_FITS;
+}
+
+/** The index of the sense that a line uses, from the word's grammar and the line's Chinese. */
+export function chooseSense(
+  senses: Sense[],
+  reading: Reading | undefined,
+  textZh: string | undefined,
+): number {
   if (senses.length < 2) return 0;
   const scores = senses.map(
-    (sense) => (sense.pos === pos ? POS_FITS : 0) + (textZh ? translationEvidence(sense, textZh) : 0),
+    (sense) =>
+      (reading ? grammarEvidence(sense, reading) : 0) + (textZh ? translationEvidence(sense, textZh) : 0),
   );
   return scores.indexOf(Math.max(...scores));
 }

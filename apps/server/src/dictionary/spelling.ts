@@ -23,9 +23,9 @@ const ENDINGS: [RegExp, string, Inflection[]][] = [
   [/ed$/, 'e', ['past']],
   [/ed$/, '', ['past']],
   [/(.)\1ed$/, '$1', ['past']],
-  [/ing?$/, 'e', ['ing']],
-  [/ing?$/, '', ['ing']],
-  [/(.)\1ing?$/, '$1', ['ing']],
+  [/(?:in|ings?)$/, 'e', ['ing']],
+  [/(?:in|ings?)$/, '', ['ing']],
+  [/(.)\1(?:in|ings?)$/, '$1', ['ing']],
 ];
 
 /** For a spelling that the dictionary lacks, the entries that it would inflect regularly ("talkin" included). */

@@ -12,7 +12,7 @@ const BUCKETS = 32_768;
 const OFFSET_BYTES = 4;
 const HEADER_BYTES = (BUCKETS + 1) * OFFSET_BYTES;
 
-const recent = new LRUCache<string, WordRecord | false>({ max: 12_000 });
+const recent = new LRUCache<string, WordRecord | false>({ max: 8000 });
 let table: { descriptor: number; header: Buffer } | undefined;
 
 function bucketOf(key: string): number {

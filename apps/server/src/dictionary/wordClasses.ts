@@ -129,7 +129,7 @@ export const AFFINITY: Record<WordClass, Affinities> = {
     plural: 1.2,
     adjective: 1.5,
     past: -1.2,
-    ing: -1.5,
+    ing: -2.2,
     adverb: -1.5,
     preposition: -3,
     be: -3,

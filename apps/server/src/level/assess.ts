@@ -12,10 +12,10 @@ export interface LevelAssessment {
 
 /** A whole text averages easy and hard sentences, so its levels lie closer together than a sentence's. */
 const LEVELS_BELOW: [number, VideoLevel][] = [
-  [2, 'A1'],
-  [2.6, 'A2'],
+  [1.95, 'A1'],
+  [2.55, 'A2'],
   [3.05, 'B1'],
-  [3.55, 'B2'],
+  [3.5, 'B2'],
   [4.2, 'C1'],
 ];
 const USUAL_WORDS_PER_MINUTE = 160;

@@ -43,7 +43,15 @@ function phraseUse(line: Line, phrase: string, at: number): Use {
 }
 
 function isTeachable({ key, senses, rank }: WordRecord): boolean {
-  return key.length > 2 && rank > EVERYDAY_RANK && TEACHABLE_POS.has(senses[0]?.pos ?? '');
+  const isContraction = /^\S*'\S*$/.test(key);
+  const isPlainCompound = key.includes(' ') && rank >= UNRANKED;
+  return (
+    !isContraction &&
+    !isPlainCompound &&
+    key.length > 2 &&
+    rank > EVERYDAY_RANK &&
+    TEACHABLE_POS.has(senses[0]?.pos ?? '')
+  );
 }
 
 function collectCandidates(lines: readonly Line[]): Candidate[] {

@@ -1,7 +1,8 @@
 import type { Token } from '@english-podcast/core/wire/subtitles';
 import { annotate } from '../dictionary/annotate';
 
-const SENTENCE_END = /(?<=[.!?…]["'”’)]?)(?<!\b(?:Mr|Mrs|Ms|Dr|St|vs|[A-Z]|[a-z]\.[a-z])\.)\s/;
+const SENTENCE_END =
+  /(?<=[.!?…]["'”’)]?)(?<!\b(?:Mr|Mrs|Ms|Dr|St|vs|[A-Z]|[a-z]\.[a-z])\.)\s(?![^[\]]{0,80}\])/;
 const SHORTEST = 9;
 const USUAL = 14;
 const LONGEST = 36;

@@ -1,5 +1,6 @@
 import { HARDEST_BAND } from '@english-podcast/core/levels';
 import type { ExamTag } from '@english-podcast/core/wire/dictionary';
+import { britishSpelling } from './british';
 import type { Draft, Drafts } from './drafts';
 
 const BAND_OF_TAG: Record<ExamTag, number> = {
@@ -16,7 +17,8 @@ const BAND_OF_TAG: Record<ExamTag, number> = {
 const RANK_KNOWN_AT_BAND = [1500, 3000, 5000, 6500, 9000];
 /** The IELTS and TOEFL lists run far past what a candidate knows. */
 const RAREST_KNOWN_RANK = 14_000;
-const VERY_OFTEN_SPOKEN = 2500;
+/** Written corpora miss what is mostly said: the uses in 51 million spoken words that make a word known. */
+const SPOKEN_KNOWN_AT_BAND = [2500, 1200, 700, 500, 300];
 
 /** Affixes whose meaning a learner can work out, with the stem's ending and the bands that they add. */
 const AFFIXES: [RegExp, string, number][] = [
@@ -27,20 +29,27 @@ const AFFIXES: [RegExp, string, number][] = [
   [/iness$/, 'y', 1],
   [/(ness|ful|less|ment)$/, '', 1],
   [/(er|or|able)$/, '', 1],
+  [/(.)\1er$/, '$1', 1],
+  [/wards$/, 'ward', 0],
   [/(er|or|able|ion)$/, 'e', 1],
   [/^(un|non-?|re)/, '', 1],
-  [/iz(e|ation)$/, 'is$1', 0],
-  [/is(e|ation)$/, 'iz$1', 0],
-  [/(?<=...)or(ite|able|hood)?$/, 'our$1', 0],
-  [/our(ite|able|hood)?$/, 'or$1', 0],
-  [/ter$/, 'tre', 0],
 ];
 
-function ownBand({ tags, rank, spokenCount, isName }: Draft): number {
-  if (spokenCount >= VERY_OFTEN_SPOKEN && !isName) return 0;
-  const byRank = RANK_KNOWN_AT_BAND.findIndex((known) => rank <= known);
-  const byTag = tags.map((tag) => BAND_OF_TAG[tag]).filter((band) => band < 3 || rank <= RAREST_KNOWN_RANK);
-  return Math.min(byRank < 0 ? HARDEST_BAND : byRank, ...byTag);
+function firstBand(limits: number[], isKnown: (limit: number) => boolean): number {
+  const band = limits.findIndex(isKnown);
+  return band < 0 ? HARDEST_BAND : band;
+}
+
+function ownBand({ tags, rank, spokenCount, naming, senses }: Draft): number {
+  const heard = naming === 'rarely' ? spokenCount : 0;
+  if (senses[0]?.pos === 'int.' && heard > 100) return 0;
+  return Math.min(
+    firstBand(RANK_KNOWN_AT_BAND, (limit) => rank <= limit),
+    firstBand(SPOKEN_KNOWN_AT_BAND, (limit) => heard >= limit),
+    ...tags
+      .map((tag) => BAND_OF_TAG[tag])
+      .filter((band) => band < BAND_OF_TAG.ky || rank <= RAREST_KNOWN_RANK),
+  );
 }
 
 function familyBands(drafts: Drafts, { key, bases }: Draft): number[] {
@@ -49,6 +58,7 @@ function familyBands(drafts: Drafts, { key, bases }: Draft): number[] {
     return draft?.senses.length && stem.length > 3 ? ownBand(draft) : HARDEST_BAND;
   };
   return [
+    bandOf(britishSpelling(key)),
     ...bases.map(({ lemma }) => bandOf(lemma)),
     ...AFFIXES.filter(([affix]) => affix.test(key)).map(
       ([affix, ending, added]) => bandOf(key.replace(affix, ending)) + added,
@@ -56,16 +66,20 @@ function familyBands(drafts: Drafts, { key, bases }: Draft): number[] {
   ];
 }
 
+/** A phrase is no easier than its hardest word, and a common compound is only a step past it. */
+function phraseBand(drafts: Drafts, draft: Draft): number {
+  const words = draft.key.split(' ').flatMap((word) => drafts.get(word) ?? []);
+  const hardestWord = Math.max(
+    0,
+    ...words.filter(({ key, senses }) => senses.length > 0 && key !== "one's").map(ownBand),
+  );
+  return Math.max(hardestWord, Math.min(ownBand(draft), draft.isCommon ? hardestWord + 1 : HARDEST_BAND));
+}
+
 export function assignBands(drafts: Drafts): void {
   for (const draft of drafts.values()) {
-    const words = draft.key.split(' ');
-    const wordBands =
-      words.length > 1
-        ? words
-            .map((word) => drafts.get(word))
-            .map((word) => (word?.senses.length && !word.key.includes("'") ? ownBand(word) : 0))
-        : [];
-    const band = Math.min(ownBand(draft), ...(words.length > 1 ? [] : familyBands(drafts, draft)));
-    draft.band = Math.max(band, ...wordBands);
+    draft.band = draft.key.includes(' ')
+      ? phraseBand(drafts, draft)
+      : Math.min(ownBand(draft), ...familyBands(drafts, draft));
   }
 }

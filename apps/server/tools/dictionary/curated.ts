@@ -1,8 +1,9 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { wordKey } from '@english-podcast/core/text/tokens';
 import type { Sense } from '@english-podcast/core/wire/dictionary';
 import { packagePath } from '../../src/paths';
-import { type Draft, type Drafts, emptyDraft } from './drafts';
+import { britishSpelling } from './british';
+import { type Draft, draftFor, type Drafts } from './drafts';
 import { phoneticOf } from './phonetics';
 import { splitPos } from './senses';
 import { SPOKEN } from './spoken';
@@ -20,7 +21,6 @@ const IDIOM_RANK = 4500;
 
 function readLayer(name: string): CuratedRow[] {
   const file = `content/dictionary/${name}.tsv`;
-  if (!existsSync(packagePath(file))) return [];
   return readFileSync(packagePath(file), 'utf8')
     .split(/\r?\n/)
     .flatMap((line, index) => {
@@ -34,12 +34,6 @@ function readLayer(name: string): CuratedRow[] {
         isSeparable: flag === 'sep',
       };
     });
-}
-
-function draftFor(drafts: Drafts, key: string): Draft {
-  const draft = drafts.get(key) ?? emptyDraft(key);
-  drafts.set(key, draft);
-  return draft;
 }
 
 function withoutRepeats(senses: Sense[]): Sense[] {
@@ -62,7 +56,7 @@ function curatedRank(draft: Draft): number {
 
 function apply(drafts: Drafts, row: CuratedRow, keepsEcdictSenses: boolean): void {
   const draft = draftFor(drafts, wordKey(row.headword));
-  const isOrdinaryWord = draft.rank < 20_000 && !draft.isName;
+  const isOrdinaryWord = draft.rank < 20_000 && draft.naming !== 'always';
   const ecdictSenses = keepsEcdictSenses && isOrdinaryWord ? draft.senses : [];
   draft.senses = withoutRepeats(
     draft.isCurated ? [...draft.senses, ...row.senses] : [...row.senses, ...ecdictSenses],
@@ -72,16 +66,24 @@ function apply(drafts: Drafts, row: CuratedRow, keepsEcdictSenses: boolean): voi
   if (row.headword !== draft.key || !keepsCapitals) draft.headword = row.headword;
   draft.phonetic ||= phoneticOf(draft.key, '');
   draft.rank = curatedRank(draft);
-  draft.isName = false;
+  draft.naming = 'rarely';
 
-  const [first = '', second] = draft.key.split(' ');
-  if (second && !draft.isCurated)
-    draftFor(drafts, first).phrases.push({ phrase: draft.key, isSeparable: row.isSeparable });
+  draft.isSeparable ||= row.isSeparable;
   draft.isCurated = true;
+}
+
+/** The layer is written in American spelling. */
+function lendToBritishSpelling(drafts: Drafts, { key, senses, rank }: Draft): void {
+  const british = drafts.get(britishSpelling(key));
+  if (!british || british.isCurated) return;
+  const meanings = senses.flatMap(({ zh }) => zh.split('；'));
+  const isSameWord = british.senses.some(({ zh }) => meanings.some((meaning) => zh.includes(meaning)));
+  if (isSameWord) Object.assign(british, { senses, rank, isCurated: true });
 }
 
 /** Everyday senses and phrases replace ECDICT's; present-day senses join them. */
 export function applyCuratedLayer(drafts: Drafts): void {
   for (const row of [...readLayer('everyday'), ...readLayer('phrases')]) apply(drafts, row, false);
   for (const row of readLayer('modern')) apply(drafts, row, true);
+  for (const draft of drafts.values()) if (draft.isCurated) lendToBritishSpelling(drafts, draft);
 }

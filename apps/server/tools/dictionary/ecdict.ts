@@ -6,8 +6,9 @@ export interface EcdictRow {
   word: string;
   phonetic: string;
   translation: string;
-  /** Marked as a core word by Collins or Oxford. */
-  isCore: boolean;
+  /** Oxford marks 3,000 basic words and phrases; Collins marks a wider set of common ones. */
+  isBasic: boolean;
+  isCommon: boolean;
   tags: string[];
   /** Ranks in the British and American corpora; 0 when unranked. */
   britishRank: number;
@@ -26,7 +27,8 @@ export async function* readEcdict(): AsyncGenerator<EcdictRow> {
       word,
       phonetic,
       translation,
-      isCore: Number(collins) > 0 || Number(oxford) > 0,
+      isBasic: Number(oxford) > 0,
+      isCommon: Number(collins) > 0 || Number(oxford) > 0,
       tags: tag ? tag.split(' ') : [],
       britishRank: Number(bnc),
       americanRank: Number(frq),

@@ -1,7 +1,7 @@
 import { createRequire } from 'node:module';
 import { type Base, type Inflection, UNRANKED } from '../../src/dictionary/record';
 import { INFLECTIONS } from '../../src/dictionary/wordClasses';
-import { type Draft, type Drafts, emptyDraft } from './drafts';
+import { type Draft, draftFor, type Drafts } from './drafts';
 import { pennTagsOf } from './pennTags';
 import { SPOKEN } from './spoken';
 
@@ -27,7 +27,6 @@ const SHAPES: Record<Inflection, RegExp> = {
 const UNLISTED_FORMS: [string, Base][] = [
   ['better', { lemma: 'well', inflection: 'degree' }],
   ['best', { lemma: 'well', inflection: 'degree' }],
-  ['others', { lemma: 'other', inflection: 'plural' }],
 ];
 const ALSO_INFLECTED: Partial<Record<Inflection, string>> = { plural: 'num.', degree: 'adv.' };
 const COMMON_RANK = 4000;
@@ -36,7 +35,7 @@ const FORMS_OF_BE = ['am', 'is', 'are', 'was', 'were', 'been', 'being'];
 
 /** Words that look inflected and are not, or that learners know apart from their base. */
 const NEVER_INFLECTED = new Set(
-  `news series species people data media thanks odds regards troops further physics politics economics mathematics maths statistics ethics clothes
+  `news series species people data media thanks odds regards further physics politics economics mathematics maths statistics ethics clothes
    pants jeans shorts scissors goods sometimes always perhaps besides towards its his hers ours yours theirs yes us as
    this thus plus bus gas less more most least later latter former number corner offer matter forest honest interest modest
    owner customer teacher stranger dinner butter letter upper inner outer need feed seed speed bed red wed weed shed
@@ -70,8 +69,7 @@ function wordnetBases(form: string): Base[] {
 
 function link(drafts: Drafts, form: string, { lemma, inflection }: Base): void {
   if (NEVER_INFLECTED.has(form) || lemma.length < 2) return;
-  const draft = drafts.get(form) ?? emptyDraft(form);
-  drafts.set(form, draft);
+  const draft = draftFor(drafts, form);
   if (!draft.bases.some((base) => base.lemma === lemma && base.inflection === inflection))
     draft.bases.push({ lemma, inflection });
 }
@@ -80,7 +78,7 @@ function linkListedForms(drafts: Drafts, draft: Draft): void {
   for (const [form, inflection] of listedForms(draft)) {
     if (form.endsWith('s') && form.length <= draft.key.length && !/(is|us)$/.test(draft.key)) continue;
     const takesIt = takesInflection(draft, inflection);
-    if (takesIt || (inflection !== 'degree' && !draft.isName))
+    if (takesIt || (inflection !== 'degree' && draft.naming !== 'always'))
       link(drafts, form, { lemma: draft.key, inflection });
     const isSpoken = (drafts.get(form)?.spokenCount ?? 0) > 0 || draft.spokenCount < 200;
     if (takesIt && isSpoken && !draft.forms.includes(form) && !NEVER_INFLECTED.has(form))
@@ -92,7 +90,8 @@ function linkListedForms(drafts: Drafts, draft: Draft): void {
 function isMereInflection(drafts: Drafts, draft: Draft): boolean {
   if (draft.isCurated || draft.bases.length === 0) return false;
   const baseRank = Math.min(...draft.bases.map(({ lemma }) => drafts.get(lemma)?.rank ?? UNRANKED));
-  if (draft.isName) return baseRank < 8000 && draft.bases.some(({ lemma }) => draft.key !== `${lemma}es`);
+  if (draft.naming === 'always')
+    return (drafts.get(draft.key.replace(/s$/, ''))?.rank ?? UNRANKED) < 8000 && draft.key.endsWith('s');
   const isOnlyPlural = draft.bases.every(
     ({ inflection }) => inflection === 'plural' || inflection === 'third',
   );
@@ -106,25 +105,28 @@ function isMereInflection(drafts: Drafts, draft: Draft): boolean {
 function standingOf({ key, bases, senses, isCurated }: Draft): number {
   if (bases.length === 0 || senses.length === 0) return 1;
   const tags = pennTagsOf(key);
+  const isEverydayAdjective = isCurated && senses[0]?.pos === 'adj.' && /(ed|ing)$/.test(key);
   if (tags.length === 0) return key.endsWith('ed') && !isCurated ? 0.4 : 1;
-  return /^(JJ|NN|RB|VB|VBP)$/.test(tags[0] ?? '') ? 4 : 0.25;
+  if (/^(JJ|NN|RB|VB|VBP)$/.test(tags[0] ?? '')) return 4;
+  return isEverydayAdjective ? 1 : 0.25;
 }
 
 /** WordNet strips endings blindly ("stared" to "star"), so it only fills what ECDICT's lists leave open. */
 function linkByWordnet(drafts: Drafts, form: string): void {
   for (const base of wordnetBases(form)) {
     const lemma = drafts.get(base.lemma);
-    if (!lemma || lemma.isName || !takesInflection(lemma, base.inflection)) continue;
+    if (!lemma || lemma.naming === 'always' || !takesInflection(lemma, base.inflection)) continue;
     const rivals = drafts.get(form)?.bases.filter(({ inflection }) => inflection === base.inflection) ?? [];
     const isSettled = rivals.some((rival) => (drafts.get(rival.lemma)?.rank ?? UNRANKED) < lemma.rank * 5);
     if (!isSettled) link(drafts, form, base);
   }
 }
 
-function linkRarePlural(drafts: Drafts, { key, bases, rank, isName, isCurated }: Draft): void {
-  if (bases.length > 0 || rank < UNRANKED || isName || isCurated || !/...[^siu]s$/.test(key)) return;
+function linkRarePlural(drafts: Drafts, { key, bases, rank, naming, isCurated }: Draft): void {
+  if (bases.length > 0 || rank < UNRANKED || naming === 'always' || isCurated || !/...[^siu]s$/.test(key))
+    return;
   const singular = drafts.get(key.slice(0, -1));
-  if (singular && !singular.isName && takesInflection(singular, 'plural')) {
+  if (singular && singular.naming !== 'always' && takesInflection(singular, 'plural')) {
     link(drafts, key, { lemma: singular.key, inflection: 'plural' });
   }
 }
@@ -139,7 +141,7 @@ export function linkInflections(drafts: Drafts): void {
 
   for (const draft of drafts.values()) {
     if (isMereInflection(drafts, draft))
-      Object.assign(draft, { senses: [], forms: [], phonetic: '', isName: false });
+      Object.assign(draft, { headword: draft.key, senses: [], forms: [], phonetic: '', naming: 'rarely' });
     if (draft.key === 'be') draft.forms = FORMS_OF_BE;
   }
   for (const draft of drafts.values()) {

@@ -3,9 +3,11 @@ import { assignBands } from './bands';
 import { applyCuratedLayer } from './curated';
 import { readDrafts } from './drafts';
 import { linkInflections } from './inflections';
+import { listPhrases } from './phrases';
 
 const drafts = await readDrafts();
 applyCuratedLayer(drafts);
+listPhrases(drafts);
 linkInflections(drafts);
 assignBands(drafts);
 writeRecords(drafts.values());

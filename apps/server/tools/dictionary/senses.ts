@@ -27,7 +27,7 @@ export function splitPos(line: string): Sense {
 
 function termsOf(zh: string): string[] {
   return zh
-    .replace(/<<|>>/g, '')
+    .replace(/<<|>>|[(（][ -'*-~]+[)）]/g, '')
     .replace(/\.{3,}|…+/g, '…')
     .replace(
       /[(（][^()（）]*(的|复数|等于|=)[^()（）]*[a-z]{2}[^()（）]*[)）]|[(（]\s*[a-z][^()（）]*的[^()（）]*[)）]/gi,
