@@ -3,17 +3,24 @@ import type { WordDraft } from '@english-podcast/core/vocabulary/draft';
 import type { ParsedWordList } from '@english-podcast/core/wire/wordlists';
 import { readWordList } from '@english-podcast/core/wordlists/read';
 import { type WordList, WordListError } from '@english-podcast/core/wordlists/wordList';
-import chardet from 'chardet';
-import iconv from 'iconv-lite';
+import { decodeText } from '../decodeText';
 import { lookUp } from '../dictionary/lookUp';
 import { ApiError } from '../http/errors';
 
 const SHOWN_CHARACTERS = 80;
 
+/** A few words of GBK are too little to tell an encoding by, and come out as runs of some other script. */
+function isGarbled(bytes: Buffer, text: string, encoding: string): boolean {
+  if (!/^(UTF|GB)/.test(encoding)) return /[\u0080-\uffff]{2}/.test(text);
+  return text.includes('\ufffd') && !bytes.includes('\ufffd');
+}
+
 function read(bytes: Buffer): WordList {
-  const encoding = chardet.detect(bytes) ?? 'UTF-8';
+  const { text, encoding } = decodeText(bytes);
   try {
-    return readWordList(iconv.decode(bytes, iconv.encodingExists(encoding) ? encoding : 'UTF-8'));
+    const list = readWordList(text);
+    if (!isGarbled(bytes, text, encoding)) return list;
+    throw new WordListError('badEncoding', 'The Chinese in this file cannot be read. Save it as UTF-8.');
   } catch (error) {
     throw error instanceof WordListError ? new ApiError(422, error.fault, error.message) : error;
   }

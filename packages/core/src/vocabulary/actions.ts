@@ -1,6 +1,6 @@
-import { type AddMode, type AddOutcome, hasRoom, planAdd } from './add';
+import { type AddMode, type AddOutcome, hasRoom, isSavableWord, planAdd } from './add';
 import type { Book } from './book';
-import type { WordDraft } from './draft';
+import { createEntry, type WordDraft } from './draft';
 import {
   type Answer,
   answerEntry,
@@ -71,6 +71,22 @@ export class BookActions {
     const countBefore = this.book.live().length;
     this.update(id, (entry, { stamp }) => setPresence(entry, as, stamp));
     return { undo: () => this.restore(id, countBefore) };
+  }
+
+  /** "I know this", also for a word that is not in the book. It takes no place under the free cap. */
+  markKnown(draft: WordDraft): Removal {
+    const saved = this.book.find(keyOf(draft));
+    if (saved && !saved.deleted) return this.remove(saved.id, 'known');
+    if (saved?.known || !isSavableWord(draft.word)) return { undo: () => true };
+
+    const moment = this.context.moment();
+    const entry = saved ?? createEntry(this.book.userId, draft, moment);
+    this.book.write([setPresence(entry, 'known', moment.stamp)]);
+    const undo = () => {
+      this.update(entry.id, (current) => (current.known ? withdraw(current) : current));
+      return true;
+    };
+    return { undo };
   }
 
   private restore(id: string, countBefore: number): boolean {

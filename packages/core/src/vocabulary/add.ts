@@ -1,3 +1,4 @@
+import { stampAfter } from '../sync/clock';
 import { tokenize } from '../text/tokens';
 import type { Book } from './book';
 import { createEntry, type WordDraft } from './draft';
@@ -43,13 +44,14 @@ export function hasRoom(liveCount: number, isPro: boolean): boolean {
 function enrich(entry: VocabEntry, fresh: VocabEntry, stamp: number): VocabEntry {
   const isNews = ({ en, zh }: { en: string; zh: string }) =>
     !entry.examples.some((saved) => saved.en === en && (saved.zh !== '' || zh === ''));
-  const { examples, phonetic, tags, forms } = mergeEntries(entry, {
-    ...fresh,
-    examples: fresh.examples.filter(isNews),
-  });
+  const firstAt = stampAfter(entry.examples.at(-1)?.addedAt ?? 0, stamp);
+  const news = fresh.examples
+    .filter(isNews)
+    .map((example, index) => ({ ...example, addedAt: firstAt + index }));
+  const { examples, phonetic, tags, forms } = mergeEntries(entry, { ...fresh, examples: news });
   let enriched = entry;
   if (
-    fresh.examples.some(isNews) ||
+    news.length > 0 ||
     phonetic !== entry.phonetic ||
     tags.length > entry.tags.length ||
     forms.length > entry.forms.length

@@ -46,6 +46,10 @@ function deriveId(userId: string, key: string): string {
   return uuidFromName(`${userId}\n${key}`, ENTRY_NAMESPACE);
 }
 
+function wholeMs(time: number | undefined): number | undefined {
+  return time === undefined ? undefined : Math.max(0, Math.round(time));
+}
+
 export function createEntry(userId: string, draft: WordDraft, { now, stamp }: Moment): VocabEntry {
   const { stage, dueAt } = scheduleAtStage(draft.stage ?? 0, now);
   const examples = (draft.examples ?? []).map((example, index) => ({
@@ -54,8 +58,8 @@ export function createEntry(userId: string, draft: WordDraft, { now, stamp }: Mo
     form: example.form.slice(0, MAX_WORD_LENGTH),
     contentId: example.contentId,
     contentType: example.contentType,
-    startMs: example.startMs,
-    endMs: example.endMs,
+    startMs: wholeMs(example.startMs),
+    endMs: wholeMs(example.endMs),
     addedAt: stamp + index,
   }));
   return {

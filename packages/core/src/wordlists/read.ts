@@ -13,7 +13,7 @@ const SAMPLE_CHARACTERS = 200_000;
 const HEADER_WITHIN_ROWS = 10;
 
 /** Excel's own first line, which names the separator. */
-const SEPARATOR_HINT = /^"?sep=."?$/m;
+const SEPARATOR_HINT = /^"?sep=."?(?=\n)/;
 
 function hasTwoCells({ cells }: CellRow): boolean {
   return cells.filter((cell) => cell.trim() !== '').length > 1;

@@ -21,6 +21,7 @@ export interface WordList {
 export const WORD_LIST_FAULTS = [
   'empty',
   'notText',
+  'badEncoding',
   'tooManyRows',
   'badQuote',
   'badXml',
