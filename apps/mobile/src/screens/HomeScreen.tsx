@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ContinueWatching } from '../components/discover/ContinueWatching';
 import { BadgeTeaser } from '../components/home/BadgeTeaser';
 import { Greeting } from '../components/home/Greeting';
 import { ReviewPrompt, StorageNotices } from '../components/home/Notices';
@@ -24,6 +25,7 @@ export function HomeScreen() {
       <StorageNotices />
       <Greeting litFlame={<LaterFlame />} />
       <ReviewPrompt />
+      <ContinueWatching />
       <WaysToLearn />
       <BadgeTeaser />
     </Screen>

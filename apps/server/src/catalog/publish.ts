@@ -15,8 +15,16 @@ export type NewVideo = Omit<
 
 const nextRevision = { version: nextVersion, subtitleRevision: sql`${videos.subtitleRevision} + 1` };
 
+/** Captions mostly stay up through a breath, while measured lines do not. Counting breaths makes them compare. */
+const LONGEST_BREATH_MS = 1500;
+
+function speakingTime({ startMs, endMs }: SubtitleLine, next: SubtitleLine | undefined): number {
+  const runsOn = next !== undefined && next.startMs - endMs <= LONGEST_BREATH_MS;
+  return (runsOn ? next.startMs : endMs) - startMs;
+}
+
 function factsOf(lines: SubtitleLine[]) {
-  const speechMs = lines.reduce((sum, { startMs, endMs }) => sum + endMs - startMs, 0);
+  const speechMs = lines.reduce((sum, line, index) => sum + speakingTime(line, lines[index + 1]), 0);
   const { level, wordsPerMinute } = assessLevel(lines.map(({ textEn }) => textEn).join('\n'), speechMs);
   return { assessedLevel: level, wordsPerMinute, zhByMachine: lines.some((line) => line.zhByMachine) };
 }

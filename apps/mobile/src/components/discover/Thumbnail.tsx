@@ -1,0 +1,69 @@
+import type { VideoItem } from '@english-podcast/core/wire/catalog';
+import { Image } from 'expo-image';
+import { useTranslation } from 'react-i18next';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useWatchState } from '../../hooks/useWatchState';
+import { formatClock } from '../../lib/format';
+import { mediaUrl } from '../../lib/serverAddress';
+import { colors, radius, space } from '../../lib/theme';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+export const THUMBNAIL_RATIO = 16 / 9;
+export const ROW_THUMBNAIL_WIDTH = 128;
+const BADGE_TEXT_SCALE = 1.3;
+
+/** A video's picture, with its length and how far the learner has got. */
+export function Thumbnail({ video, style }: { video: VideoItem; style: StyleProp<ViewStyle> }) {
+  const { t } = useTranslation();
+  const { isWatched, share, isForLater } = useWatchState(video);
+  const percent = Math.round(share * 100);
+  const badge = {
+    variant: 'caption',
+    color: colors.inverse,
+    maxFontSizeMultiplier: BADGE_TEXT_SCALE,
+  } as const;
+  return (
+    <View style={[styles.frame, style]}>
+      <Image
+        source={mediaUrl(video.thumbnailUrl)}
+        recyclingKey={video.id}
+        alt=""
+        style={StyleSheet.absoluteFill}
+      />
+      <Text {...badge} style={[styles.badge, styles.length]}>
+        {formatClock(video.durationSec * 1000)}
+      </Text>
+      {isWatched && (
+        <Text {...badge} style={[styles.badge, styles.watched]}>
+          {t('discover.video.watched')}
+        </Text>
+      )}
+      {isForLater && (
+        <View role="img" aria-label={t('discover.details.removeLater')} style={[styles.badge, styles.later]}>
+          <Icon name="bookmark" size={12} color={colors.inverse} />
+        </View>
+      )}
+      {share > 0 && (
+        <View role="img" aria-label={t('discover.video.progress', { percent })} style={styles.track}>
+          <View style={[styles.played, { width: `${percent}%` }]} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { aspectRatio: THUMBNAIL_RATIO, overflow: 'hidden', backgroundColor: colors.border },
+  badge: {
+    position: 'absolute',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.xs,
+    backgroundColor: colors.overlay,
+  },
+  length: { right: space.xs, bottom: space.xs + 2 },
+  watched: { left: space.xs, top: space.xs, backgroundColor: colors.success },
+  later: { right: space.xs, top: space.xs, paddingVertical: space.xs },
+  track: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.primarySoft },
+  played: { height: 4, backgroundColor: colors.primary },
+});

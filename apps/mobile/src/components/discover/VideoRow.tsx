@@ -1,0 +1,70 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useLanguage } from '../../hooks/useLanguage';
+import type { VideoActions } from '../../hooks/useVideoActions';
+import { colors, radius, space } from '../../lib/theme';
+import type { ListedVideo } from '../../services/videoCache';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { DetailsButton } from './DetailsButton';
+import { ROW_THUMBNAIL_WIDTH, Thumbnail } from './Thumbnail';
+import { TranscriptHit } from './TranscriptHit';
+import { VideoLabels } from './VideoLabels';
+import { bylineOf, reasonOf } from './videoText';
+
+interface Props {
+  video: ListedVideo;
+  actions: VideoActions;
+  showsReason?: boolean;
+}
+
+export const VideoRow = memo(function VideoRow({ video, actions, showsReason }: Props) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const reason = showsReason && reasonOf(video, language);
+  const { hit, isUnavailable } = video;
+  return (
+    <Card testID="video-row" style={styles.card}>
+      <View>
+        <Touchable disabled={isUnavailable} onPress={() => actions.play(video)} style={styles.body}>
+          <View style={styles.summary}>
+            <Thumbnail video={video} style={[styles.thumbnail, isUnavailable && styles.faded]} />
+            <View style={styles.titles}>
+              <Text variant="label" numberOfLines={2} style={styles.title}>
+                {video.title}
+              </Text>
+              {video.titleZh ? (
+                <Text variant="small" numberOfLines={1}>
+                  {video.titleZh}
+                </Text>
+              ) : null}
+              <Text variant="caption" color={colors.muted} numberOfLines={2}>
+                {bylineOf(video, t)}
+              </Text>
+            </View>
+          </View>
+          {reason ? (
+            <Text variant="small" color={colors.muted} numberOfLines={2}>
+              {reason}
+            </Text>
+          ) : null}
+          <VideoLabels video={video} />
+        </Touchable>
+        {!isUnavailable && <DetailsButton video={video} onPress={actions.showDetails} />}
+      </View>
+      {hit && !isUnavailable && <TranscriptHit hit={hit} onPress={() => actions.play(video, hit.startMs)} />}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0, marginHorizontal: space.md, marginTop: space.sm },
+  body: { gap: space.sm, padding: space.row, paddingBottom: space.row - 2 },
+  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: space.row },
+  thumbnail: { width: ROW_THUMBNAIL_WIDTH, maxWidth: '40%', borderRadius: radius.sm },
+  faded: { opacity: 0.35 },
+  titles: { flex: 1, marginTop: -2 },
+  title: { fontSize: 15, fontWeight: '600' },
+});

@@ -1,0 +1,16 @@
+import type { VideoItem } from '@english-podcast/core/wire/catalog';
+import type { TFunction } from 'i18next';
+import type { Language } from '../../i18n/i18n';
+
+export function reasonOf({ reason, reasonZh }: VideoItem, language: Language): string {
+  return language === 'zh' ? reasonZh || reason : reason || reasonZh;
+}
+
+export function channelOf(video: VideoItem, t: TFunction): string {
+  return video.isStarter ? t('discover.video.starter') : video.channel;
+}
+
+export function bylineOf(video: VideoItem, t: TFunction): string {
+  const speed = video.wordsPerMinute && t('discover.video.speed', { count: video.wordsPerMinute });
+  return [speed, channelOf(video, t)].filter(Boolean).join(' · ');
+}
