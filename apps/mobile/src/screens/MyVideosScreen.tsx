@@ -19,7 +19,12 @@ export function MyVideosScreen() {
   return (
     <Screen title={t('discover.mine.title')} scrolls={false}>
       <View style={styles.shelves}>
-        <Segmented label={t('discover.mine.title')} options={options} value={shelf} onChange={setShelf} />
+        <Segmented<Shelf>
+          label={t('discover.mine.title')}
+          options={options}
+          value={shelf}
+          onChange={setShelf}
+        />
       </View>
       <ShelfVideos key={shelf} shelf={shelf} actions={actions} />
       {details && <VideoDetailsSheet {...details} />}

@@ -13,6 +13,12 @@ import type { Viewer } from './viewer';
 
 type ListQuery = ListFilters & Pick<VideoQuery, 'cursor' | 'limit' | 'justRight' | 'withDueWords'>;
 
+const NO_VIDEOS: List<VideoItem> = { items: [], nextCursor: null };
+
+function hasDueWords({ book, dueBefore }: Viewer): boolean {
+  return [...book.values()].some(({ dueAt }) => dueAt < dueBefore);
+}
+
 async function personalItems(context: Context, viewer: Viewer, query: ListQuery, candidates: Candidate[]) {
   const items = await itemsFor(context, viewer, candidates);
   return items.filter(
@@ -22,7 +28,12 @@ async function personalItems(context: Context, viewer: Viewer, query: ListQuery,
   );
 }
 
-export function listVideos(context: Context, viewer: Viewer, query: ListQuery): Promise<List<VideoItem>> {
+export async function listVideos(
+  context: Context,
+  viewer: Viewer,
+  query: ListQuery,
+): Promise<List<VideoItem>> {
+  if (query.withDueWords && !hasDueWords(viewer)) return NO_VIDEOS;
   const conditions = conditionsOf(query, viewer.id, context.now());
   const source: VideoSource = {
     candidates: (after, limit) => browse(context.db, conditions, after, limit),
@@ -58,5 +69,5 @@ export async function searchVideos(
     const page = await readPage(searchSource(context, viewer, query, search), after, query.limit);
     if (page.items.length > 0 || page.nextCursor) return page;
   }
-  return { items: [], nextCursor: null };
+  return NO_VIDEOS;
 }

@@ -91,8 +91,6 @@ async function publishTalk({ db, media }: Context, script: Script, curatedAt: Da
 export async function loadStarterTalks(context: Context): Promise<void> {
   const loadedAt = context.now().getTime();
   for (const [place, script] of inOrderOfShowing(await readScripts()).entries()) {
-    await publishTalk(context, script, new Date(loadedAt - place)).catch((err: unknown) =>
-      context.log.warn({ err }, 'Starter talk not built yet'),
-    );
+    await publishTalk(context, script, new Date(loadedAt - place));
   }
 }

@@ -1,13 +1,15 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { VideoActions } from '../../hooks/useVideoActions';
 import { space } from '../../lib/theme';
 import type { ListedVideo } from '../../services/videoCache';
 import { PickCard } from './PickCard';
 
-/** Narrow enough that the next card shows on the smallest phone. */
-const CARD_WIDTH = 276;
+const WIDEST_CARD = 304;
+/** The gutter, the gap, and enough of the next card to show that there is one. */
+const ROOM_BESIDE_CARD = 52;
 
 export function FeaturedPicks({ videos, actions }: { videos: ListedVideo[]; actions: VideoActions }) {
+  const width = Math.min(WIDEST_CARD, useWindowDimensions().width - ROOM_BESIDE_CARD);
   const [first] = videos;
   if (first && videos.length === 1) {
     return (
@@ -20,12 +22,12 @@ export function FeaturedPicks({ videos, actions }: { videos: ListedVideo[]; acti
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
-      snapToInterval={CARD_WIDTH + space.row}
+      snapToInterval={width + space.row}
       decelerationRate="fast"
       contentContainerStyle={styles.picks}
     >
       {videos.map((video) => (
-        <PickCard key={video.id} video={video} actions={actions} width={CARD_WIDTH} />
+        <PickCard key={video.id} video={video} actions={actions} width={width} />
       ))}
     </ScrollView>
   );

@@ -20,14 +20,13 @@ export const discover = bilingual(
     noMatch: { title: 'No videos match these filters', hint: 'Take a filter off to see more.' },
     video: {
       details: 'About {{title}}',
-      starter: 'Starter talk · synthetic voices',
+      starter: 'Starter talk, synthetic voices',
       speed: '{{count}} wpm',
       watched: 'Watched',
       progress: '{{percent}}% watched',
       timeLeft: '{{time}} left',
       unavailable: 'Video no longer available',
-      due_one: '{{count}} due word',
-      due_other: '{{count}} due words',
+      due: '{{count}} due',
     },
     fit: {
       easy: 'Easy · {{percent}}%',
@@ -117,8 +116,7 @@ export const discover = bilingual(
       progress: '已看 {{percent}}%',
       timeLeft: '还剩 {{time}}',
       unavailable: '视频已下架',
-      due_one: '{{count}} 词待复习',
-      due_other: '{{count}} 词待复习',
+      due: '{{count}} 词待复习',
     },
     fit: {
       easy: '轻松 · 认识 {{percent}}%',
