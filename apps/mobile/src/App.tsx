@@ -2,23 +2,33 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from './components/ui/ErrorBoundary';
 import { ToastHost } from './components/ui/ToastHost';
 import { startI18n } from './i18n/i18n';
 import { colors, MAX_APP_WIDTH } from './lib/theme';
 import { AccountGate } from './navigation/AccountGate';
 import { trackConnection } from './services/connection';
-import { restoreSession } from './stores/account';
+import { startCrashReports } from './services/crashReports';
+import { restoreSession, useAccount } from './stores/account';
+import { listenForReminderTaps } from './stores/reminder';
 
+void startCrashReports();
 startI18n();
 trackConnection();
+listenForReminderTaps();
 
 export function App() {
-  useEffect(() => void restoreSession(), []);
+  useEffect(() => {
+    // Android can mount the app anew while the program, and so the session, lives on.
+    if (useAccount.getState().status === 'starting') void restoreSession();
+  }, []);
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.window}>
       <StatusBar style="dark" />
       <View style={styles.column}>
-        <AccountGate />
+        <ErrorBoundary>
+          <AccountGate />
+        </ErrorBoundary>
         <ToastHost />
       </View>
     </SafeAreaProvider>

@@ -7,6 +7,7 @@ import { colors, typography } from '../lib/theme';
 import { HomeScreen } from '../screens/HomeScreen';
 import { later, loadLaterScreens } from './later';
 import type { TabRoutes } from './routes';
+import { useReminderTap } from './useReminderTap';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -24,6 +25,7 @@ const TABS = [
 export function Tabs() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  useReminderTap();
 
   useEffect(() => {
     const timer = setTimeout(loadLaterScreens, LOAD_LATER_SCREENS_AFTER_MS);

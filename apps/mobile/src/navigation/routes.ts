@@ -1,6 +1,7 @@
 import type { BadgeCode } from '@english-podcast/core/activity/badges';
 import type { Country } from '@english-podcast/core/countries';
 import type { LearnerLevel } from '@english-podcast/core/levels';
+import type { BatchMode } from '@english-podcast/core/review/batch';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -27,7 +28,7 @@ export type StackRoutes = {
   Book: undefined;
   WordLists: undefined;
   Memory: undefined;
-  Review: undefined;
+  Review: { mode: BatchMode } | undefined;
   Podcast: undefined;
   Countries: undefined;
   Scenes: { country: Country };

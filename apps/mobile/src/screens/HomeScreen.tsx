@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { ContinueWatching } from '../components/discover/ContinueWatching';
 import { BadgeTeaser } from '../components/home/BadgeTeaser';
 import { Greeting } from '../components/home/Greeting';
-import { ReviewPrompt, StorageNotices } from '../components/home/Notices';
+import { ReminderInvitation, ReviewPrompt, StorageNotices } from '../components/home/Notices';
 import { WaysToLearn } from '../components/home/WaysToLearn';
+import { PodcastCard } from '../components/podcast/PodcastCard';
 import { Logo } from '../components/ui/Logo';
 import { Screen } from '../components/ui/Screen';
 import { space } from '../lib/theme';
@@ -25,8 +26,10 @@ export function HomeScreen() {
       <StorageNotices />
       <Greeting litFlame={<LaterFlame />} />
       <ReviewPrompt />
+      <PodcastCard />
       <ContinueWatching />
       <WaysToLearn />
+      <ReminderInvitation />
       <BadgeTeaser />
     </Screen>
   );

@@ -2,18 +2,24 @@ import type { Entitlement } from '@english-podcast/core/wire/billing';
 import { eraseResponseCache } from '../lib/responseCache';
 import { eraseUserStorage } from '../lib/storage';
 import { eraseDownloads } from '../services/downloads';
+import { closeAchievements, openAchievements } from './achievements';
 import { closeActivity, openActivity } from './activity';
 import { closeEntitlement, openEntitlement } from './entitlement';
+import { closeReminder, openReminder } from './reminder';
 import { dismissToast } from './toast';
-import { closeVocabulary, openVocabulary } from './vocabulary';
+import { closeVocabulary, openVocabulary, whenVocabularyClosed } from './vocabulary';
 
 /** Loads what this device holds for a learner, and starts to sync it. */
 export async function openUserData(userId: string, entitlement?: Entitlement): Promise<void> {
   await Promise.all([openActivity(userId), openEntitlement(userId, entitlement), openVocabulary(userId)]);
+  await openReminder(userId);
+  openAchievements();
 }
 
 /** Unsynced edits stay on the device, for this learner's next sign-in. */
 export function closeUserData(): void {
+  closeAchievements();
+  closeReminder();
   closeActivity();
   closeEntitlement();
   closeVocabulary();
@@ -21,5 +27,6 @@ export function closeUserData(): void {
 }
 
 export async function eraseUserData(userId: string): Promise<void> {
+  await whenVocabularyClosed();
   await Promise.all([eraseUserStorage(userId), eraseResponseCache(userId), eraseDownloads(userId)]);
 }

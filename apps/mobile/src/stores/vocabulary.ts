@@ -8,7 +8,6 @@ import { readSummary, StoredBook } from '@english-podcast/core/vocabulary/stored
 import { create } from 'zustand';
 import { userStorage } from '../lib/storage';
 import { type BookHealth, BookSession } from '../services/bookSession';
-import { awardBadges } from './achievements';
 import { getIsPro } from './entitlement';
 
 /** Home draws from the summary, and gets this long to itself before the whole book is parsed. */
@@ -105,6 +104,11 @@ export function closeVocabulary(): void {
   useVocabulary.setState(useVocabulary.getInitialState(), true);
 }
 
+/** Resolves when the closed book's last write has been tried. */
+export async function whenVocabularyClosed(): Promise<void> {
+  await lastClose;
+}
+
 export function syncVocabularyNow(): void {
   open?.session?.requestSync();
 }
@@ -114,7 +118,5 @@ export async function addWords(drafts: WordDraft[], mode: AddMode): Promise<AddR
   const target = open;
   await loadBook();
   if (open !== target) return undefined;
-  const result = useVocabulary.getState().actions?.add(drafts, mode);
-  if (result?.added.length) awardBadges(useVocabulary.getState().words.length);
-  return result;
+  return useVocabulary.getState().actions?.add(drafts, mode);
 }

@@ -19,13 +19,16 @@ export interface Badge {
 
 /** All five badges. One that is earned stays earned, whatever happens to its measure. */
 export function badgesOf(records: ActivityRecords, savedWords: number, today: string): Badge[] {
+  const streak = streakOf(records, today);
   const measures = {
-    streak: streakOf(records, today).current,
+    streak: streak.current,
     words: savedWords,
     countries: new Set(recordsOfKind(records, 'lesson').map(({ value }) => value)).size,
   };
   return BADGES.map(({ code, measure, goal }) => {
     const earnedAt = valueOf(records, 'badge', code) ?? null;
-    return { code, goal, earnedAt, progress: earnedAt ? goal : Math.min(goal, measures[measure]) };
+    // Days from another device can complete a run that has since ended.
+    const isReached = earnedAt !== null || (measure === 'streak' && streak.longest >= goal);
+    return { code, goal, earnedAt, progress: isReached ? goal : Math.min(goal, measures[measure]) };
   });
 }

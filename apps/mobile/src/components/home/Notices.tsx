@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useBookCounts } from '../../hooks/useBook';
-import { useActivity } from '../../stores/activity';
+import { useReminderStatus } from '../../hooks/useReminderStatus';
+import { useActivity, usePreference } from '../../stores/activity';
 import { loadBook, useVocabulary } from '../../stores/vocabulary';
 import { Banner } from '../ui/Banner';
 
@@ -38,6 +39,23 @@ export function ReviewPrompt() {
       icon="time-outline"
       message={t('home.dueToday', { count: due })}
       action={{ label: t('home.reviewNow'), onPress: () => navigation.navigate('Review') }}
+    />
+  );
+}
+
+/** The system's question comes only after this has said what it is for, and once there is something to review. */
+export function ReminderInvitation() {
+  const { t } = useTranslation();
+  const { status, turn } = useReminderStatus();
+  const time = usePreference('reminderTime');
+  const hasWords = Boolean(useBookCounts()?.live);
+  if (status !== 'unasked' || !hasWords) return null;
+  return (
+    <Banner
+      tone="amber"
+      icon="notifications-outline"
+      message={t('profile.reminder.invitation', { time })}
+      action={{ label: t('profile.reminder.turnOn'), onPress: () => turn('on') }}
     />
   );
 }

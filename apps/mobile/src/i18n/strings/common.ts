@@ -26,6 +26,11 @@ export const common = bilingual(
       title: 'Your saved data could not be read',
       hint: 'Nothing has been erased. Unlock the phone or free some space, then try again.',
     },
+    crashed: {
+      title: 'Something went wrong',
+      hint: 'Your words and progress are safe.',
+      restart: 'Start again',
+    },
     cannotSave: 'This device cannot save right now. Free some space; your changes are kept and retried.',
     levels: {
       gaokao: 'Gaokao',
@@ -61,6 +66,7 @@ export const common = bilingual(
     offline: { title: '当前没有网络', hint: '请检查网络连接后重试。' },
     failed: { title: '加载失败', hint: '服务暂时出了问题，请稍后重试。' },
     unreadable: { title: '无法读取本机数据', hint: '数据没有丢失。请解锁手机或清理存储空间后重试。' },
+    crashed: { title: '出了点问题', hint: '你的生词和进度都还在。', restart: '重新打开' },
     cannotSave: '本机暂时无法保存，请清理存储空间。改动已保留，稍后会自动重试。',
     levels: { gaokao: '高考', cet4: '四级', cet6: '六级', kaoyan: '考研', ielts: '雅思 / 托福' },
     badges: {
