@@ -1,11 +1,10 @@
 import type { BadgeCode } from '@english-podcast/core/activity/badges';
 import type { Country } from '@english-podcast/core/countries';
+import type { GameKind } from '@english-podcast/core/games/rounds';
 import type { LearnerLevel } from '@english-podcast/core/levels';
 import type { BatchMode } from '@english-podcast/core/review/batch';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-
-export type GameKind = 'matching' | 'sentence' | 'scene';
 
 /** What the learner ran into, so that the Paywall can say so. */
 export type PaywallReason =
@@ -32,8 +31,8 @@ export type StackRoutes = {
   Podcast: undefined;
   Countries: undefined;
   Scenes: { country: Country };
-  Lesson: { country: Country; lessonId: string };
-  Dialogue: { country: Country; lessonId: string };
+  Lesson: { lessonId: string };
+  Dialogue: { lessonId: string };
   Patterns: undefined;
   Pattern: { number: number };
   Game: { game: GameKind };

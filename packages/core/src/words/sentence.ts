@@ -23,3 +23,7 @@ export function splitAtForm(sentence: string, form: string): SentencePart[] {
   parts.push({ text: sentence.slice(taken), isForm: false });
   return parts.filter(({ text }) => text !== '');
 }
+
+export function says(sentence: string, form: string): boolean {
+  return splitAtForm(sentence, form).some(({ isForm }) => isForm);
+}

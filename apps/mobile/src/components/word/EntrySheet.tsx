@@ -1,38 +1,67 @@
-import { MAX_NOTE_LENGTH } from '@english-podcast/core/vocabulary/limits';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useRemoveWord } from '../../hooks/useWordActions';
+import { space } from '../../lib/theme';
 import { useVocabulary } from '../../stores/vocabulary';
+import { WordCurve } from '../memory/WordCurve';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
-import { TextField } from '../ui/TextField';
+import { EntryExamples } from './EntryExamples';
+import { EntryHistory } from './EntryHistory';
+import { EntryText } from './EntryText';
+import { OtherVideos } from './OtherVideos';
 
 /** The Word sheet in edit mode. */
 export function EntrySheet({ entryId, onClose }: { entryId: string; onClose(): void }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const entry = useVocabulary(({ book }) => book?.get(entryId));
-  const actions = useVocabulary((state) => state.actions);
   const removeWord = useRemoveWord();
   if (!entry) return null;
 
-  const remove = () => {
-    removeWord(entry, 'deleted');
+  const remove = (as: 'deleted' | 'known') => {
+    removeWord(entry, as);
     onClose();
+  };
+  const watch = (videoId: string, startMs?: number) => {
+    onClose();
+    navigation.navigate('Player', { videoId, startMs });
   };
   return (
     <Sheet
-      title={entry.word}
+      title={t('word.title')}
       onClose={onClose}
-      footer={<Button variant="outline" label={t('book.delete')} onPress={remove} />}
+      footer={
+        <View style={styles.buttons}>
+          <Button
+            variant="outline"
+            compact
+            label={t('book.delete')}
+            onPress={() => remove('deleted')}
+            style={styles.button}
+          />
+          <Button
+            variant="outline"
+            compact
+            label={t('word.know')}
+            onPress={() => remove('known')}
+            style={styles.button}
+          />
+          <Button compact label={t('common.done')} onPress={onClose} style={styles.button} />
+        </View>
+      }
     >
-      <Text>{entry.gloss}</Text>
-      <TextField
-        multiline
-        label={t('book.note')}
-        maxLength={MAX_NOTE_LENGTH}
-        defaultValue={entry.note}
-        onChangeText={(note) => actions?.edit(entry.id, { note })}
-      />
+      <EntryText key={entry.id} entry={entry} />
+      <EntryExamples examples={entry.examples} onWatch={watch} />
+      <WordCurve entry={entry} />
+      <EntryHistory entry={entry} />
+      <OtherVideos entry={entry} onWatch={watch} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,65 @@
+import type { Clip } from '@english-podcast/core/words/clip';
+import { VideoView } from 'expo-video';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useClip } from '../../hooks/useClip';
+import { colors, radius, space } from '../../lib/theme';
+import { stopSound } from '../../services/sound';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+export function ClipView({ clip, onUnavailable }: { clip: Clip; onUnavailable(): void }) {
+  const { t } = useTranslation();
+  const { clipPlayer, status } = useClip(clip, onUnavailable);
+  const replay = () => {
+    stopSound();
+    clipPlayer?.play();
+  };
+  return (
+    <View style={styles.stage}>
+      {clipPlayer && (
+        <VideoView player={clipPlayer.player} nativeControls={false} playsInline style={styles.video} />
+      )}
+      {status === 'loading' ? (
+        <View style={[styles.cover, styles.loading]}>
+          <ActivityIndicator aria-label={t('common.loading')} color={colors.inverse} />
+        </View>
+      ) : (
+        <Touchable aria-label={t('review.replayClip')} onPress={replay} style={[styles.cover, styles.corner]}>
+          {status === 'stopped' && (
+            <View style={styles.replay}>
+              <Icon name="refresh" size={16} color={colors.inverse} />
+              <Text variant="label" color={colors.inverse}>
+                {t('review.replayClip')}
+              </Text>
+            </View>
+          )}
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: {
+    width: '100%',
+    aspectRatio: 16 / 9,
+    backgroundColor: colors.video,
+    borderRadius: radius.md,
+    overflow: 'hidden',
+  },
+  video: { width: '100%', height: '100%' },
+  cover: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
+  loading: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.video },
+  corner: { alignItems: 'flex-end', justifyContent: 'flex-end', padding: space.sm },
+  replay: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.row,
+    paddingVertical: space.xs,
+    backgroundColor: colors.overlay,
+    borderRadius: radius.pill,
+  },
+});

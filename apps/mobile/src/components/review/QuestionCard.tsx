@@ -1,0 +1,101 @@
+import { isTyped, type Question, withoutSound } from '@english-podcast/core/review/question';
+import type { Reply } from '@english-podcast/core/review/reply';
+import { clipOf } from '@english-podcast/core/words/clip';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, space } from '../../lib/theme';
+import { pronounce } from '../../services/sound';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Pill } from '../ui/Pill';
+import { Text } from '../ui/Text';
+import { Choices, SelfJudgement } from './Choices';
+import { ClipView } from './ClipView';
+import { Prompt } from './Prompt';
+import { Solution } from './Solution';
+import { SpellingField } from './SpellingField';
+
+interface Props {
+  question: Question;
+  reply: Reply | undefined;
+  isRight: boolean | undefined;
+  isRetry: boolean;
+  hasSound: boolean;
+  onReply(reply: Reply): void;
+  onSubmit?(): void;
+  onQuiet(): void;
+}
+
+export function QuestionCard({
+  question,
+  reply,
+  isRight,
+  isRetry,
+  hasSound,
+  onReply,
+  onSubmit,
+  onQuiet,
+}: Props) {
+  const { t } = useTranslation();
+  const [clipFailed, setClipFailed] = useState(false);
+  const [wantsClip, setWantsClip] = useState(question.kind === 'gap' || question.kind === 'dictation');
+  const isChecked = isRight !== undefined;
+  const canListen = hasSound && !clipFailed;
+  const kind = canListen ? question.kind : withoutSound(question.kind);
+  const clip = canListen && question.example ? clipOf(question.example) : undefined;
+  const showsClip = wantsClip && clip !== undefined;
+
+  const sayWord = useEffectEvent(() => {
+    if (hasSound && !showsClip && isChecked !== (kind === 'listen')) void pronounce(question.entry.word);
+  });
+  useEffect(() => sayWord(), [isChecked]);
+
+  return (
+    <Card testID={`question-${kind}`}>
+      {!isChecked && (
+        <View style={styles.task}>
+          <Text role="heading" variant="strong" style={styles.instruction}>
+            {t(`review.ask.${kind === 'gap' && showsClip ? 'gapWithClip' : kind}`)}
+          </Text>
+          {isRetry && <Pill tone="amber" icon="refresh" label={t('review.again')} />}
+        </View>
+      )}
+      {showsClip && <ClipView clip={clip} onUnavailable={() => setClipFailed(true)} />}
+      {clipFailed && (
+        <Text variant="caption" color={colors.muted}>
+          {t('review.clipUnavailable')}
+        </Text>
+      )}
+      {isChecked ? (
+        <Solution
+          question={question}
+          onPlayClip={clip && !wantsClip ? () => setWantsClip(true) : undefined}
+        />
+      ) : (
+        <Prompt question={question} kind={kind} showsClip={showsClip} />
+      )}
+      {isTyped(kind) && (
+        <SpellingField typed={reply?.typed} isRight={isRight} onReply={onReply} onSubmit={onSubmit} />
+      )}
+      {kind === 'self' && !isChecked && <SelfJudgement remembers={reply?.remembers} onReply={onReply} />}
+      {question.choices.length > 0 && (
+        <Choices
+          choices={question.choices}
+          shows={kind === 'meaning' || kind === 'listen' ? 'meaning' : 'word'}
+          chosen={reply?.choice}
+          isChecked={isChecked}
+          onReply={onReply}
+        />
+      )}
+      {!isChecked && (kind === 'listen' || showsClip) && (
+        <Button variant="text" compact label={t('review.cannotListen')} onPress={onQuiet} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  task: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  instruction: { flex: 1 },
+});
