@@ -81,9 +81,9 @@ function lendToBritishSpelling(drafts: Drafts, { key, senses, rank }: Draft): vo
   if (isSameWord) Object.assign(british, { senses, rank, isCurated: true });
 }
 
-/** Everyday senses and phrases replace ECDICT's; present-day senses join them. */
+/** The rewritten entries replace ECDICT's senses; present-day senses join them. */
 export function applyCuratedLayer(drafts: Drafts): void {
-  for (const row of [...readLayer('everyday'), ...readLayer('phrases')]) apply(drafts, row, false);
+  for (const row of ['everyday', 'study', 'phrases'].flatMap(readLayer)) apply(drafts, row, false);
   for (const row of readLayer('modern')) apply(drafts, row, true);
   for (const draft of drafts.values()) if (draft.isCurated) lendToBritishSpelling(drafts, draft);
 }
