@@ -4,16 +4,13 @@ import { draftFromDictionary } from '@english-podcast/core/vocabulary/draft';
 import { MAX_GLOSS_LENGTH, MAX_WORD_LENGTH } from '@english-podcast/core/vocabulary/limits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useTypedWord } from '../../hooks/useTypedWord';
 import { useAddByHand } from '../../hooks/useWordActions';
-import { colors, radius, space, tones } from '../../lib/theme';
 import { useVocabulary } from '../../stores/vocabulary';
 import { Button } from '../ui/Button';
-import { Pill } from '../ui/Pill';
 import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
+import { FoundWord } from './FoundWord';
 
 export interface TypedWord {
   word: string;
@@ -84,20 +81,7 @@ export function AddWordSheet({ typed, onType, onClose }: Props) {
         autoCapitalize="none"
         returnKeyType="done"
       />
-      {entry && (
-        <View role="status" style={styles.found}>
-          <View style={styles.headword}>
-            <Text variant="heading" color={tones.blue.text} style={styles.word}>
-              {entry.headword}
-            </Text>
-            {entry.phonetic !== '' && (
-              <Text variant="small" color={colors.muted}>{`/${entry.phonetic}/`}</Text>
-            )}
-            {isSaved && <Pill tone="green" icon="checkmark" label={t('book.add.saved')} />}
-          </View>
-          <Text>{entry.gloss}</Text>
-        </View>
-      )}
+      <FoundWord entry={entry} isSaved={isSaved} />
       <TextField
         label={needsMeaning || entry === null ? t('book.add.meaningNeeded') : t('book.add.meaning')}
         value={typed.meaning}
@@ -110,16 +94,3 @@ export function AddWordSheet({ typed, onType, onClose }: Props) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  found: {
-    gap: space.xs,
-    padding: space.md,
-    backgroundColor: tones.blue.fill,
-    borderColor: tones.blue.border,
-    borderWidth: 1,
-    borderRadius: radius.md,
-  },
-  headword: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  word: { flexShrink: 1 },
-});

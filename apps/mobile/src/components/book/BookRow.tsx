@@ -29,7 +29,7 @@ export const BookRow = memo(function BookRow({ entry, now, onOpen, onRemove }: P
         style={styles.row}
       >
         <View style={styles.words}>
-          <Text variant="title" numberOfLines={1}>
+          <Text variant="title" numberOfLines={1} testID="book-word">
             {entry.word}
             <Text variant="small" color={colors.muted}>
               {entry.phonetic && `  /${entry.phonetic}/`}

@@ -23,6 +23,7 @@ export function BookToolbar({ view }: { view: BookView }) {
             hideLabel
             icon="search"
             label={t('book.search')}
+            placeholder={t('book.searchHint')}
             value={query}
             onChangeText={setQuery}
             autoCapitalize="none"
