@@ -1,3 +1,65 @@
 import { bilingual } from '../bilingual';
 
-export const patterns = bilingual({}, {});
+export const patterns = bilingual(
+  {
+    title: 'Sentence patterns',
+    count_one: '{{count}} pattern',
+    count_other: '{{count}} patterns',
+    number: 'Pattern #{{number}}',
+    row: '#{{number}} {{phrase}}',
+    lockedRow: '#{{number}} {{phrase}}, locked',
+    chooseFree: 'One pattern a day is free. The first one you open stays open until midnight.',
+    todaysFree: "Today's free pattern is #{{number}}. You can choose another tomorrow.",
+    reopen: 'Open',
+    empty: 'No patterns yet',
+    missing: 'This pattern is not available yet',
+    capped: {
+      title: "You have opened today's free pattern",
+      hint: 'Choose another tomorrow, or open them all with Pro.',
+    },
+    parts: {
+      pronunciation: 'Pronunciation',
+      shadowing: 'Shadowing',
+      literal: 'Literal meaning',
+      situation: 'When to use it',
+      emotion: 'How it feels',
+      examples: 'Examples',
+    },
+    shadow: {
+      start: 'Listen and repeat',
+      stop: 'Stop',
+      listen: 'Listen… ({{round}} of {{rounds}})',
+      repeat: 'Your turn: say it aloud ({{round}} of {{rounds}})',
+      done: 'That was {{rounds}} rounds. Go again if you like.',
+    },
+  },
+  {
+    title: '地道句型',
+    count_one: '共 {{count}} 个',
+    count_other: '共 {{count}} 个',
+    number: '句型 #{{number}}',
+    row: '#{{number}} {{phrase}}',
+    lockedRow: '#{{number}} {{phrase}}，未解锁',
+    chooseFree: '每天可免费学 1 个句型。今天打开的第一个，零点前可以反复看。',
+    todaysFree: '今天的免费句型是 #{{number}}，明天可以再选一个。',
+    reopen: '查看',
+    empty: '还没有句型',
+    missing: '这个句型还没上线',
+    capped: { title: '今天的免费句型已用完', hint: '明天可以再选一个，升级 Pro 可查看全部。' },
+    parts: {
+      pronunciation: '发音',
+      shadowing: '跟读',
+      literal: '字面意思',
+      situation: '适用场景',
+      emotion: '情绪色彩',
+      examples: '例句',
+    },
+    shadow: {
+      start: '开始跟读',
+      stop: '停止',
+      listen: '先听一遍…（{{round}}/{{rounds}}）',
+      repeat: '轮到你了，大声说出来（{{round}}/{{rounds}}）',
+      done: '已跟读 {{rounds}} 遍，还可以再来一组。',
+    },
+  },
+);

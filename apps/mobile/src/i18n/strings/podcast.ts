@@ -32,6 +32,8 @@ export const podcast = bilingual(
     patterns: 'Patterns in this episode',
     synthetic: 'The voices are synthetic.',
     needsNetwork: 'This episode is not downloaded, so it needs the network.',
+    lastPassNotDownloaded: 'This download has four passes. Go online for the fifth.',
+    cappedHint: 'Three more open at midnight. Pro has no limit.',
     earlier: 'You are listening to a download from {{date}}.',
     backToToday: "Today's",
     downloads: {
@@ -75,6 +77,8 @@ export const podcast = bilingual(
     patterns: '本期句型',
     synthetic: '本期为合成语音。',
     needsNetwork: '这一期还没下载，需要联网才能播放。',
+    lastPassNotDownloaded: '已下载的版本只有四遍，第 5 遍需要联网。',
+    cappedHint: '零点后可再听 3 集，Pro 不限集数。',
     earlier: '正在收听 {{date}} 的已下载节目。',
     backToToday: '今日节目',
     downloads: {
