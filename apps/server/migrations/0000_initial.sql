@@ -90,6 +90,51 @@ CREATE TABLE "videos" (
 	"zh_by_machine" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "candidates" (
+	"id" text PRIMARY KEY NOT NULL,
+	"video_key" text NOT NULL,
+	"source_id" text,
+	"url" text,
+	"category_id" text NOT NULL,
+	"title" text NOT NULL,
+	"channel" text,
+	"licence" text,
+	"status" text NOT NULL,
+	"reason" text NOT NULL,
+	"facts" jsonb,
+	"score" integer,
+	"choices" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"uploads" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"progress" text,
+	"heartbeat_at" timestamp with time zone,
+	"dropped_cues" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"stored_bytes" bigint DEFAULT 0 NOT NULL,
+	"judged_at" timestamp with time zone NOT NULL,
+	"picked_at" timestamp with time zone,
+	"picked_as" text,
+	"checked_at" timestamp with time zone,
+	CONSTRAINT "candidates_video_key_unique" UNIQUE("video_key")
+);
+--> statement-breakpoint
+CREATE TABLE "curation_runs" (
+	"id" text PRIMARY KEY NOT NULL,
+	"state" text NOT NULL,
+	"lines" text[] NOT NULL,
+	"started_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sources" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"url" text NOT NULL,
+	"category_id" text NOT NULL,
+	"enabled" boolean DEFAULT false NOT NULL,
+	"permission" text,
+	"scanned_at" timestamp with time zone,
+	"last_error" text,
+	CONSTRAINT "sources_url_unique" UNIQUE("url")
+);
+--> statement-breakpoint
 CREATE TABLE "server_state" (
 	"key" text PRIMARY KEY NOT NULL,
 	"value" text NOT NULL
@@ -119,6 +164,11 @@ CREATE TABLE "podcast_episodes" (
 	"synthetic" boolean NOT NULL,
 	"starter" text,
 	CONSTRAINT "podcast_episodes_id_unique" UNIQUE("id")
+);
+--> statement-breakpoint
+CREATE TABLE "translations" (
+	"english_hash" text PRIMARY KEY NOT NULL,
+	"text_zh" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "vocab_books" (
@@ -154,6 +204,7 @@ ALTER TABLE "video_lines" ADD CONSTRAINT "video_lines_video_id_videos_id_fk" FOR
 ALTER TABLE "video_profiles" ADD CONSTRAINT "video_profiles_video_id_videos_id_fk" FOREIGN KEY ("video_id") REFERENCES "public"."videos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "video_terms" ADD CONSTRAINT "video_terms_video_id_videos_id_fk" FOREIGN KEY ("video_id") REFERENCES "public"."videos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "video_tracks" ADD CONSTRAINT "video_tracks_video_id_videos_id_fk" FOREIGN KEY ("video_id") REFERENCES "public"."videos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "candidates" ADD CONSTRAINT "candidates_source_id_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."sources"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vocab_books" ADD CONSTRAINT "vocab_books_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vocab_checkpoints" ADD CONSTRAINT "vocab_checkpoints_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vocab_entries" ADD CONSTRAINT "vocab_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -163,4 +214,6 @@ CREATE INDEX "video_terms_in_transcript" ON "video_terms" USING gin ("in_transcr
 CREATE INDEX "videos_by_pick" ON "videos" USING btree ("curated_at","id");--> statement-breakpoint
 CREATE INDEX "videos_by_category" ON "videos" USING btree ("category_id","curated_at","id");--> statement-breakpoint
 CREATE INDEX "videos_by_level" ON "videos" USING btree ("level","curated_at","id");--> statement-breakpoint
+CREATE INDEX "candidates_status_judged_at_index" ON "candidates" USING btree ("status","judged_at");--> statement-breakpoint
+CREATE INDEX "candidates_category_id_picked_at_index" ON "candidates" USING btree ("category_id","picked_at");--> statement-breakpoint
 CREATE INDEX "vocab_entries_user_id_version_index" ON "vocab_entries" USING btree ("user_id","version");

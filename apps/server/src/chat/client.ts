@@ -17,6 +17,7 @@ export interface ChatOptions {
   json?: boolean;
   temperature?: number;
   timeoutMs?: number;
+  signal?: AbortSignal;
 }
 
 export interface ChatClient {
@@ -37,7 +38,7 @@ const answerSchema = z.object({
 /** A client for a chat-completions server that the operator runs, such as llama.cpp or Ollama. */
 export function createChatClient({ url, model, apiKey }: ChatSettings): ChatClient {
   return {
-    async complete(messages, { json, temperature, timeoutMs = DEFAULT_TIMEOUT_MS } = {}) {
+    async complete(messages, { json, temperature, signal, timeoutMs = DEFAULT_TIMEOUT_MS } = {}) {
       const response = await fetch(`${url.replace(/\/+$/, '')}/chat/completions`, {
         method: 'POST',
         headers: { 'content-type': 'application/json', ...(apiKey && { authorization: `Bearer ${apiKey}` }) },
@@ -47,7 +48,7 @@ export function createChatClient({ url, model, apiKey }: ChatSettings): ChatClie
           temperature,
           ...(json && { response_format: { type: 'json_object' } }),
         }),
-        signal: AbortSignal.timeout(timeoutMs),
+        signal: AbortSignal.any([AbortSignal.timeout(timeoutMs), ...(signal ? [signal] : [])]),
       }).catch((cause: Error) => {
         const fault = cause.name === 'TimeoutError' ? 'did not answer in time' : 'could not be reached';
         throw new ChatError(`The chat server ${fault}`, { cause });

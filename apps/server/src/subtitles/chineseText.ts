@@ -16,16 +16,22 @@ export function joinChinese(parts: string[]): string {
   return parts.join(' ').replace(/(?<=[，。！？、；：）》」]) (?=\S)/g, '');
 }
 
+type Conversion = (text: string) => string;
+const conversions: { t?: Conversion; tw?: Conversion } = {};
+
+async function conversionFrom(from: 't' | 'tw'): Promise<Conversion> {
+  return (conversions[from] ??= (await import('opencc-js/t2cn')).Converter({ from, to: 'cn' }));
+}
+
 /** Returns the conversion to Simplified Chinese that suits a track with this text. */
-export async function simplifierFor(trackText: string): Promise<(text: string) => string> {
-  const { Converter } = await import('opencc-js/t2cn');
-  const fromStandard = Converter({ from: 't', to: 'cn' });
+export async function simplifierFor(trackText: string): Promise<Conversion> {
+  const fromStandard = await conversionFrom('t');
   const sample = (trackText.match(HAN) ?? []).slice(0, 2000);
   const converted = [...fromStandard(sample.join(''))];
   const changed = sample.filter((character, index) => character !== converted[index]).length;
   if (changed <= sample.length * TRADITIONAL_SHARE) return fromStandard;
 
   // Taiwan's table also knows 著 as 着, but would turn the 么 of any Simplified line into 幺.
-  const fromTaiwan = Converter({ from: 'tw', to: 'cn' });
+  const fromTaiwan = await conversionFrom('tw');
   return (text) => text.split('么').map(fromTaiwan).join('么');
 }

@@ -1,0 +1,81 @@
+import type { Context } from '../context';
+import { readSubtitleFile } from '../subtitles/file';
+import { type ImportedTrack, importSubtitles } from '../subtitles/import';
+import { SupplyError } from './errors';
+import { type CaptionTrack, captionTracks, type VideoInfo } from './platform/info';
+import { Platform, type PlatformVideo } from './platform/ytDlp';
+import { uploadKey } from './storage';
+import type { Candidate, UploadField } from './tables';
+
+export interface Ingest {
+  context: Context;
+  candidate: Candidate;
+  folder: string;
+  room: { bytes: number; tooLarge: Error };
+  signal: AbortSignal;
+  showProgress(step: string, share?: number): void;
+}
+
+export interface Materials {
+  track: ImportedTrack;
+  mediaPath: string;
+  picturePath?: string;
+  info?: VideoInfo;
+}
+
+/** Everything a video is made from. A file that the editor sent takes the place of the platform's. */
+export async function gatherMaterials(ingest: Ingest): Promise<Materials> {
+  const { context, candidate, folder, room, showProgress } = ingest;
+  const picturePath = uploadedPath(ingest, 'thumbnail');
+  if (!candidate.url) {
+    const mediaPath = context.media.path(uploadKey(candidate.id, 'video'));
+    return { track: await buildSubtitles(ingest, {}), mediaPath, picturePath };
+  }
+
+  const platform = new Platform(context.settings, ingest.signal);
+  showProgress('Asking the platform');
+  const video = await platform.describe(candidate.url);
+  if (/^is_(live|upcoming)$/.test(video.info.live_status ?? ''))
+    throw new SupplyError('It is live, or not out yet');
+  showProgress('Fetching captions');
+  const track = await buildSubtitles(ingest, captionFetchers(platform, video, folder));
+  const mediaPath = await platform.media(video, folder, room.bytes, (share) =>
+    showProgress('Downloading', share),
+  );
+  if (!mediaPath) throw room.tooLarge;
+  return {
+    track,
+    mediaPath,
+    picturePath: picturePath ?? (await platform.thumbnail(video, folder).catch(() => undefined)),
+    info: video.info,
+  };
+}
+
+function uploadedPath({ context, candidate }: Ingest, field: UploadField): string | undefined {
+  return candidate.uploads[field] && context.media.path(uploadKey(candidate.id, field));
+}
+
+function captionFetchers(platform: Platform, video: PlatformVideo, folder: string) {
+  const { english, automatic, chinese } = captionTracks(video.info);
+  const fetcher = (track?: CaptionTrack) => track && (() => platform.captions(video, track, folder));
+  return { subtitles: fetcher(english ?? automatic), timing: fetcher(automatic), zh: fetcher(chinese) };
+}
+
+async function buildSubtitles(ingest: Ingest, fetchers: Partial<ReturnType<typeof captionFetchers>>) {
+  const obtain = async (field: keyof typeof fetchers) => {
+    const path = uploadedPath(ingest, field);
+    if (!path) return fetchers[field]?.();
+    return { ...(await readSubtitleFile(path)), name: ingest.candidate.uploads[field] ?? field };
+  };
+  const english = await obtain('subtitles');
+  if (!english) throw new SupplyError('It has no English captions: approve it with --subtitles FILE');
+
+  // Chinese and word times from the platform are extras: a video is worth having without them.
+  const extra = (field: 'zh' | 'timing') =>
+    ingest.candidate.uploads[field] ? obtain(field) : obtain(field).catch(() => undefined);
+  const alone = await importSubtitles({ english });
+  const hasOwnChinese = alone.lines.some((line) => line.textZh) && !ingest.candidate.uploads.zh;
+  const chinese = hasOwnChinese ? undefined : await extra('zh');
+  const timing = alone.lines.some((line) => line.times) ? undefined : await extra('timing');
+  return chinese || timing ? importSubtitles({ english, chinese, timing }) : alone;
+}
