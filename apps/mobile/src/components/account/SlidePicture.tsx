@@ -38,7 +38,7 @@ function Keep() {
         <Text color={tones.blue.text}>v. 塑造；影响</Text>
       </View>
       <View style={styles.wrap}>
-        {INTERVAL_DAYS.map((count, stage) => (
+        {INTERVAL_DAYS.slice(0, 5).map((count, stage) => (
           <Pill key={count} tone={stage < 3 ? 'green' : 'grey'} label={t('account.afterDays', { count })} />
         ))}
       </View>

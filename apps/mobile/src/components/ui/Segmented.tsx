@@ -7,7 +7,7 @@ interface Props<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function Segmented<Value extends string | number>({ label, options, value, onChange }: Props<Value>) {

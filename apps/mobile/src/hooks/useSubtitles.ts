@@ -1,0 +1,23 @@
+import type { SubtitleLine, SubtitleTrack } from '@english-podcast/core/wire/subtitles';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { api } from '../lib/api';
+import { useIsPro } from '../stores/entitlement';
+
+export function useSubtitles(videoId: string) {
+  return useQuery({
+    queryKey: ['subtitles', videoId, useIsPro()],
+    queryFn: async () => (await api.get<SubtitleTrack>(`/videos/${videoId}/subtitles`)).data,
+    placeholderData: keepPreviousData,
+    refetchOnWindowFocus: false,
+  });
+}
+
+export function translationQuery({ videoId, index, textEn }: SubtitleLine) {
+  return {
+    queryKey: ['translation', textEn],
+    queryFn: async ({ signal }: { signal: AbortSignal }) =>
+      (await api.post<{ textZh: string }>('/translate', { videoId, index }, { signal })).data.textZh,
+    staleTime: Infinity,
+    retry: false,
+  };
+}
