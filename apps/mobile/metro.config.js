@@ -7,4 +7,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// The address is compiled in, and Metro's cache would otherwise keep the one before it.
+config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
+
 module.exports = config;
