@@ -50,6 +50,7 @@ export function Tabs() {
           component={component}
           options={{
             title: t(`common.tabs.${name}`),
+            tabBarButtonTestID: `tab-${name}`,
             tabBarIcon: ({ focused, color }) => (
               <Icon name={focused ? icon : `${icon}-outline`} size={24} color={String(color)} />
             ),
