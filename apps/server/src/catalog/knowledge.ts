@@ -6,7 +6,7 @@ import { preparedOnce } from '../db/prepared';
 import { vocabBooks, vocabEntries } from '../vocabulary/tables';
 import { wordHash } from './wordHash';
 
-const CACHED_WORDS = 300_000;
+const CACHED_WORDS = 250_000;
 
 export interface SavedWord {
   word: string;
@@ -14,7 +14,7 @@ export interface SavedWord {
   isKnown: boolean | undefined;
   /** Infinity for a word that is no longer reviewed. */
   dueAt: number;
-  entryId: string;
+  hash: number;
 }
 
 /** A learner's book, by `wordHash`. */
@@ -22,10 +22,11 @@ export type Knowledge = ReadonlyMap<number, SavedWord>;
 
 interface CachedBook {
   version: number;
+  byEntryId: ReadonlyMap<string, SavedWord>;
   words: Knowledge;
 }
 
-const EMPTY: CachedBook = { version: 0, words: new Map() };
+const EMPTY: CachedBook = { version: 0, byEntryId: new Map(), words: new Map() };
 
 const cacheOf = preparedOnce(
   () =>
@@ -43,28 +44,36 @@ const bookVersion = preparedOnce((db) =>
     .prepare('book_version'),
 );
 
-async function catchUp(db: Database, userId: string, cached: CachedBook): Promise<Knowledge> {
+/** Two copies of a word can stand in a book. A live one speaks for both, and next one marked as known. */
+function standing({ dueAt, isKnown }: SavedWord): number {
+  return dueAt < Infinity ? 2 : Number(isKnown === true);
+}
+
+function byWord(entries: Iterable<SavedWord>): Knowledge {
+  const words = new Map<number, SavedWord>();
+  for (const entry of entries) {
+    const copy = words.get(entry.hash);
+    if (!copy || standing(entry) > standing(copy)) words.set(entry.hash, entry);
+  }
+  return words;
+}
+
+async function catchUp(db: Database, userId: string, cached: CachedBook): Promise<CachedBook['byEntryId']> {
   const { id, word, stage, dueAt, deleted, known } = vocabEntries;
   const changed = await db
     .select({ id, word, stage, dueAt, deleted, known })
     .from(vocabEntries)
-    .where(and(eq(vocabEntries.userId, userId), gt(vocabEntries.version, cached.version)))
-    .orderBy(vocabEntries.version);
-  const words = new Map(cached.words);
+    .where(and(eq(vocabEntries.userId, userId), gt(vocabEntries.version, cached.version)));
+  const entries = new Map(cached.byEntryId);
   for (const entry of changed) {
-    const hash = wordHash(entry.word);
-    const held = words.get(hash);
-    const isLiveElsewhere = held !== undefined && held.entryId !== entry.id && held.dueAt < Infinity;
-    // Merging two copies of a word deletes one, which must not hide the other.
-    if (entry.deleted && isLiveElsewhere) continue;
-    words.set(hash, {
+    entries.set(entry.id, {
       word: entry.word,
-      entryId: entry.id,
+      hash: wordHash(entry.word),
       isKnown: entry.deleted ? entry.known || undefined : entry.stage >= KNOWN_FROM_STAGE,
       dueAt: entry.deleted ? Infinity : entry.dueAt.getTime(),
     });
   }
-  return words;
+  return entries;
 }
 
 /** Costs one small query while the book is unchanged, and then reads only the entries that changed. */
@@ -73,7 +82,8 @@ export async function knowledgeOf(db: Database, userId: string): Promise<Knowled
   if (!book) return EMPTY.words;
   const cached = cacheOf(db).get(userId) ?? EMPTY;
   if (cached.version === book.version) return cached.words;
-  const words = await catchUp(db, userId, cached.version < book.version ? cached : EMPTY);
-  cacheOf(db).set(userId, { version: book.version, words });
+  const byEntryId = await catchUp(db, userId, cached.version < book.version ? cached : EMPTY);
+  const words = byWord(byEntryId.values());
+  cacheOf(db).set(userId, { version: book.version, byEntryId, words });
   return words;
 }

@@ -51,7 +51,7 @@ export function searchesFor(text: string): Search[] {
   return parts.length > 1 ? [together, apart] : [together];
 }
 
-/** A headword is matched by the lemma that each line gives its words, so the tool "saw" is not "see". */
+/** A headword is matched by the lemma that each line gives its words, so "a building" is not "build". */
 export function searchesForWord(word: string): Search[] {
   const lemma = wordKey(word);
   const stems = stemsOf(word);
