@@ -51,7 +51,8 @@ export function parseWordList(bytes: Buffer): ParsedWordList {
     }
     // Our own export holds lemmas already: its "saw" is the tool, and must not become "see".
     const draft = format === 'backup' ? written : complete(written);
-    if (draft.gloss === '' && format !== 'backup') parsed.skipped.push({ line, text, reason: 'noMeaning' });
+    if (draft.gloss === '' && draft.stage === undefined)
+      parsed.skipped.push({ line, text, reason: 'noMeaning' });
     else parsed.rows.push({ line, draft });
   }
   return parsed;

@@ -24,7 +24,7 @@ export function lineCounter(text: string): (offset: number) => number {
 }
 
 /** The first rows that hold anything, with the line on which each starts. */
-export function sampleRows(text: string, delimiter: string, limit: number, comments?: string): CellRow[] {
+export function sampleRows(text: string, delimiter: string, limit: number, comment?: RegExp): CellRow[] {
   const rows: CellRow[] = [];
   const lineAt = lineCounter(text);
   let start = 0;
@@ -34,7 +34,7 @@ export function sampleRows(text: string, delimiter: string, limit: number, comme
     // The fast mode splits the whole text before the first row, however few are wanted.
     fastMode: false,
     step: ({ data: cells, errors, meta }, parser) => {
-      const isComment = comments !== undefined && text.startsWith(comments, start);
+      const isComment = comment?.test(text.slice(start, start + 40));
       if (!isComment && cells.some((cell) => cell.trim() !== '')) {
         rows.push({ line: lineAt(start), cells, hasBadQuote: errors.length > 0 });
       }
@@ -45,8 +45,8 @@ export function sampleRows(text: string, delimiter: string, limit: number, comme
   return rows;
 }
 
-export function readRows(text: string, delimiter: string, comments?: string): CellRow[] {
-  const rows = sampleRows(text, delimiter, MAX_WORD_LIST_ROWS + HEADING_ROWS + 1, comments);
+export function readRows(text: string, delimiter: string, comment?: RegExp): CellRow[] {
+  const rows = sampleRows(text, delimiter, MAX_WORD_LIST_ROWS + HEADING_ROWS + 1, comment);
   checkRowCount(rows.length - HEADING_ROWS);
   const broken = rows.find((row) => row.hasBadQuote);
   if (broken) {

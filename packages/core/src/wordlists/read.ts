@@ -41,6 +41,7 @@ function isRunOfWords({ cells }: CellRow): boolean {
 
 function readHeadless(rows: CellRow[]): WordList {
   const [first] = rows;
+  checkRowCount(first?.cells.length ?? 0);
   if (first && rows.length === 1 && isRunOfWords(first)) {
     const words = first.cells.filter((cell) => cell.trim() !== '');
     return {
@@ -78,7 +79,10 @@ function readAnyFormat(text: string): WordList {
   if (/^\s*<(\?xml|wordbook|!--)/.test(text)) return readYoudao(text);
   const settings = ankiSettings(text);
   if (settings.size > 0) {
-    return readAnki(text, settings, ankiSeparator(settings) ?? findDelimiter(text) ?? '\t');
+    // Saved again from a spreadsheet, the file has a new separator and still names its old one.
+    const named = ankiSeparator(settings);
+    const isInUse = named !== undefined && text.includes(named);
+    return readAnki(text, settings, isInUse ? named : (findDelimiter(text.replace(/^"?#.*$/gm, '')) ?? '\t'));
   }
   const delimiter = findDelimiter(text);
   return delimiter ? readTable(text, delimiter) : readLines(text);

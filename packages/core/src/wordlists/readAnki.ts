@@ -6,6 +6,9 @@ import type { WordList } from './wordList';
 const SETTING =
   /^#(separator|html|tags|columns|notetype|deck|if matches|(?:tags|guid|deck|notetype) column):(.*)$/gim;
 
+/** A spreadsheet may have put the setting lines in quotes. */
+const COMMENT = /^(#|"#[a-z ]+:)/i;
+
 const SEPARATORS: Record<string, string> = {
   tab: '\t',
   comma: ',',
@@ -25,7 +28,7 @@ const OWN_PATTERNS = OWN_PARTS.map((part) => new RegExp(`<div class="${part}">([
 
 /** The settings in the `#` lines at the top of an Anki text file; empty for any other file. */
 export function ankiSettings(text: string): Map<string, string> {
-  const top = /^(?:#.*(?:\n|$)|\n){0,100}/.exec(text)?.[0] ?? '';
+  const top = /^(?:"?#.*(?:\n|$)|\n){0,100}/.exec(text)?.[0].replaceAll('"', '') ?? '';
   return new Map([...top.matchAll(SETTING)].map(([, name = '', value = '']) => [name.toLowerCase(), value]));
 }
 
@@ -37,7 +40,7 @@ export function ankiSeparator(settings: Map<string, string>): string | undefined
 
 export function readAnki(text: string, settings: Map<string, string>, separator: string): WordList {
   const isHtml = !/^\s*false/i.test(settings.get('html') ?? '');
-  const rows = readRows(text, separator, '#');
+  const rows = readRows(text, separator, COMMENT);
   const plainRows = rows.map((row) => (isHtml ? { ...row, cells: row.cells.map(textOfHtml) } : row));
   const ankiOwnColumns = [...settings]
     .filter(([name]) => name.endsWith(' column'))

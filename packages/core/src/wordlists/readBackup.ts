@@ -20,6 +20,8 @@ const time = shape.dueAt
 const examples = z.array(exampleSchema);
 
 const asText = (cell: string) => cell;
+const asLabel = (cell: string) => cell.toLowerCase();
+const asTime = (cell: string) => cell.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
 const asList = (cell: string) => cell.split('|');
 
 export function isBackupHeader(cells: string[]): boolean {
@@ -45,7 +47,7 @@ function readDraft({ line, cells }: CellRow, headings: string[]): WordDraft {
 
   const word = text('word').trim();
   const stage = value('stage', Number, shape.stage);
-  const dueAt = value('dueAt', asText, time);
+  const dueAt = value('dueAt', asTime, time);
   const visibleExample = { en: text('exampleEn'), zh: text('exampleZh'), form: word };
   return {
     word,
@@ -54,8 +56,8 @@ function readDraft({ line, cells }: CellRow, headings: string[]): WordDraft {
     note: text('note'),
     stage,
     dueAt,
-    createdAt: value('createdAt', asText, time),
-    source: value('source', asText, shape.source) ?? 'import',
+    createdAt: value('createdAt', asTime, time),
+    source: value('source', asLabel, shape.source) ?? 'import',
     sourceContentId: value('sourceContentId', asText, shape.sourceContentId) ?? '',
     tags: value('tags', asList, shape.tags),
     forms: value('forms', asList, shape.forms),

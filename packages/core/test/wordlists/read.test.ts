@@ -20,6 +20,9 @@ const SAMPLES = {
   'a typed list': '1. calm 平静\n\n2、give up：放弃\n',
   'Anki’s own export':
     '#separator:tab\n#html:true\n#guid column:1\n#deck column:2\n#tags column:5\nabc\tDefault\t<b>calm</b>[sound:c.mp3]\t<div>平静</div>\tcet4\n# a comment\nxyz\tDefault\tgive&nbsp;up\t放弃\t\n',
+  'Anki text saved again by a spreadsheet': '"#separator:Tab";\n#html:true;\n"calm";"平静"\ngive up;放弃\n',
+  'a backup with spaces in its dates':
+    'word,gloss,stage,dueAt\ncalm,平静,1,2027-03-17 07:00:00+0800\ngive up,放弃,,',
   'an Eudic CSV': '\ufeff#,单词,音标,解释,笔记\n1,calm,"英:/kɑːm/ 美:/kɑm/",平静<br>,\n2,give up,,放弃,\n',
   'a Youdao XML':
     '<wordbook><item><word>calm</word><trans><![CDATA[平静]]></trans><progress>-1</progress></item>\n<item> <word>give up</word><trans>放弃</trans><tags>x</tags></item></wordbook>',
