@@ -1,9 +1,11 @@
 import { PASS_LANGUAGES } from '@english-podcast/core/podcasts/passes';
 import type { PodcastEpisode } from '@english-podcast/core/wire/podcasts';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { addDownload, type Download, listDownloads, removeDownload } from '../services/downloads';
 import { useUser } from '../stores/account';
 import { useIsPro } from '../stores/entitlement';
+import { showToast } from '../stores/toast';
 
 const queryKey = ['downloads'];
 
@@ -22,9 +24,14 @@ export function useDownloads(): Download[] | undefined {
 
 export function useDownloadActions() {
   const userId = useUser()?.id ?? '';
+  const { t } = useTranslation();
   const queryClient = useQueryClient();
   // One scope makes them take turns, since each rewrites the list.
-  const shared = { scope: { id: 'downloads' }, onSettled: () => queryClient.invalidateQueries({ queryKey }) };
+  const shared = {
+    scope: { id: 'downloads' },
+    onError: () => showToast({ message: t('podcast.downloads.failed') }),
+    onSettled: () => queryClient.invalidateQueries({ queryKey }),
+  };
   return {
     add: useMutation({ ...shared, mutationFn: (episode: PodcastEpisode) => addDownload(userId, episode) }),
     remove: useMutation({ ...shared, mutationFn: (episodeId: string) => removeDownload(userId, episodeId) }),

@@ -54,7 +54,7 @@ export function PodcastScreen() {
         <Banner
           tone="blue"
           icon="time-outline"
-          message={t('podcast.earlier', { date: episode.date })}
+          message={t('podcast.earlier')}
           action={{ label: t('podcast.backToToday'), onPress: () => choose(todays.id) }}
         />
       )}

@@ -53,28 +53,40 @@ function* sentenceQuestions(pool: GameWord[], random: Random): Generator<Questio
   }
 }
 
+function exchangesOf(lesson: Lesson) {
+  return lesson.dialogueScript.flatMap((reply, index) => {
+    const said = lesson.dialogueScript[index - 1];
+    if (!said || reply.speaker !== 'user' || reply.distractors.length === 0) return [];
+    return { lesson, said, reply, taught: wordsUsed([reply.textEn], lesson.words) };
+  });
+}
+
 /** Exchanges whose reply uses one of the learner's words come first. */
-function sceneQuestions(saved: readonly SavedWord[], lessons: readonly Lesson[], random: Random): Question[] {
+function* sceneQuestions(
+  saved: readonly SavedWord[],
+  lessons: readonly Lesson[],
+  random: Random,
+): Generator<Question> {
   const book = new Map(saved.map((entry) => [wordKey(entry.word), entry]));
-  const exchanges = lessons.flatMap((lesson) =>
-    lesson.dialogueScript.flatMap((reply, index) => {
-      const said = lesson.dialogueScript[index - 1];
-      if (!said || reply.speaker !== 'user' || reply.distractors.length === 0) return [];
-      const words = wordsUsed([reply.textEn], lesson.words).map((taught) => {
-        const entry = book.get(wordKey(taught.word));
-        return entry ? fromBook(entry) : fromLesson(lesson, taught);
-      });
-      return {
-        prompt: said.textEn,
-        choices: shuffled([...new Set([reply.textEn, ...reply.distractors])], random),
-        answer: reply.textEn,
-        words,
-        scene: { lesson, answerZh: reply.textZh },
-      };
-    }),
-  );
-  const mixed = shuffled(exchanges, random);
-  return [...mixed.filter(({ words }) => words.some(({ entryId }) => entryId)), ...mixed];
+  const exchanges = shuffled(lessons.flatMap(exchangesOf), random);
+  const familiar = exchanges.filter(({ taught }) => taught.some(({ word }) => book.has(wordKey(word))));
+  for (const { lesson, said, reply, taught } of [...familiar, ...exchanges]) {
+    // A script's wrong replies are short, so one full reply from another kind of scene keeps length from telling.
+    const stray = shuffled(exchanges, random).find(
+      (other) => other.lesson.scene !== lesson.scene && other.taught.length > 1,
+    );
+    const choices = new Set([reply.textEn, ...reply.distractors, ...(stray ? [stray.reply.textEn] : [])]);
+    yield {
+      prompt: said.textEn,
+      choices: shuffled([...choices], random),
+      answer: reply.textEn,
+      words: taught.map((word) => {
+        const entry = book.get(wordKey(word.word));
+        return entry ? fromBook(entry) : fromLesson(lesson, word);
+      }),
+      scene: { lesson, answerZh: reply.textZh },
+    };
+  }
 }
 
 function firstDistinct(questions: Iterable<Question>, count: number): Question[] {

@@ -12,7 +12,19 @@ export function Prompt({ game, question: { prompt, scene } }: { game: GameKind; 
   const role = scene?.lesson.character[language === 'zh' ? 'roleZh' : 'role'];
   return (
     <>
-      {scene && <Illustration lesson={scene.lesson} aspectRatio={2.6} />}
+      {scene && (
+        <View style={styles.setting}>
+          <View aria-hidden style={styles.picture}>
+            <Illustration lesson={scene.lesson} />
+          </View>
+          <View style={styles.place}>
+            <Text variant="label">{language === 'zh' ? scene.lesson.titleZh : scene.lesson.title}</Text>
+            <Text variant="caption" color={colors.muted}>
+              {t(`lessons.countries.${scene.lesson.country}`)}
+            </Text>
+          </View>
+        </View>
+      )}
       <View style={styles.panel}>
         <Text variant="small" color={colors.muted} centered>
           {t(`games.${game}.ask`, { role })}
@@ -31,5 +43,8 @@ export function Prompt({ game, question: { prompt, scene } }: { game: GameKind; 
 }
 
 const styles = StyleSheet.create({
+  setting: { flexDirection: 'row', alignItems: 'center', gap: space.row },
+  picture: { width: 112 },
+  place: { flex: 1 },
   panel: { gap: space.sm, padding: space.md, backgroundColor: tones.blue.fill, borderRadius: radius.md },
 });

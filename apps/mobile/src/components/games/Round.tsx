@@ -36,7 +36,8 @@ export function Round({ game, roundId, questions, onFinish }: Props) {
   const isComplete = picked.length === (game === 'sentence' ? question.choices.length : 1);
   const step = t('games.step', { step: index + 1, total: questions.length });
   const Answer = game === 'sentence' ? Tiles : Choices;
-  const explanation = game === 'sentence' && !isRight ? question.answer : question.scene?.answerZh;
+  const correction = game === 'sentence' && !isRight && t('games.answer', { answer: question.answer });
+  const explanation = question.scene ? t('games.meaning', { meaning: question.scene.answerZh }) : correction;
 
   function pick(positions: number[]): void {
     feelSelection();
@@ -53,10 +54,14 @@ export function Round({ game, roundId, questions, onFinish }: Props) {
       <Verdict isRight={isRight} />
       {explanation ? (
         <Text color={colors.muted} centered>
-          {t('games.answer', { answer: explanation })}
+          {explanation}
         </Text>
       ) : null}
-      <Button variant="success" label={t(isLast ? 'games.seeResult' : 'common.continue')} onPress={goOn} />
+      <Button
+        variant={isRight ? 'success' : 'filled'}
+        label={t(isLast ? 'games.seeResult' : 'common.continue')}
+        onPress={goOn}
+      />
     </>
   ) : (
     <Button label={t('common.check')} disabled={!isComplete} onPress={check} />

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDownloadActions, useDownloads } from '../../hooks/useDownloads';
+import { useLanguage } from '../../hooks/useLanguage';
 import type { PodcastSource } from '../../hooks/usePodcastSource';
+import { formatDate } from '../../lib/format';
 import { colors } from '../../lib/theme';
 import { KEPT_DOWNLOADS } from '../../services/downloads';
-import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
@@ -19,6 +20,7 @@ interface Props {
 
 export function DownloadsSheet({ source, onChoose, onClose }: Props) {
   const { t } = useTranslation();
+  const language = useLanguage();
   const downloads = useDownloads() ?? [];
   const { add, remove } = useDownloadActions();
   const footer = source && !source.isDownloaded && (
@@ -40,7 +42,7 @@ export function DownloadsSheet({ source, onChoose, onClose }: Props) {
             icon={id === source?.episode.id ? 'volume-high' : 'play'}
             tone="purple"
             title={title}
-            caption={`${date} · ${t('podcast.downloads.saved')}`}
+            caption={`${formatDate(`${date}T12:00`, language)} · ${t('podcast.downloads.saved')}`}
             trailing={false}
             onPress={() => {
               onChoose(id);
@@ -56,9 +58,6 @@ export function DownloadsSheet({ source, onChoose, onClose }: Props) {
           />
         </View>
       ))}
-      {(add.isError || remove.isError) && (
-        <Banner tone="red" icon="alert-circle" message={t('podcast.downloads.failed')} />
-      )}
     </Sheet>
   );
 }

@@ -41,7 +41,7 @@ export const patterns = bilingual(
     row: '#{{number}} {{phrase}}',
     lockedRow: '#{{number}} {{phrase}}，未解锁',
     chooseFree: '每天可免费学 1 个句型。今天打开的第一个，零点前可以反复看。',
-    todaysFree: '今天的免费句型是 #{{number}}，明天可以再选一个。',
+    todaysFree: '今日免费句型：#{{number}}，明天可再选。',
     reopen: '查看',
     empty: '还没有句型',
     missing: '这个句型还没上线',

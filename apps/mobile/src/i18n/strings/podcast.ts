@@ -34,7 +34,7 @@ export const podcast = bilingual(
     needsNetwork: 'This episode is not downloaded, so it needs the network.',
     lastPassNotDownloaded: 'This download has four passes. Go online for the fifth.',
     cappedHint: 'Three more open at midnight. Pro has no limit.',
-    earlier: 'You are listening to a download from {{date}}.',
+    earlier: 'You are listening to an earlier episode.',
     backToToday: "Today's",
     downloads: {
       title: 'Downloads',
@@ -79,7 +79,7 @@ export const podcast = bilingual(
     needsNetwork: '这一期还没下载，需要联网才能播放。',
     lastPassNotDownloaded: '已下载的版本只有四遍，第 5 遍需要联网。',
     cappedHint: '零点后可再听 3 集，Pro 不限集数。',
-    earlier: '正在收听 {{date}} 的已下载节目。',
+    earlier: '正在收听往期节目。',
     backToToday: '今日节目',
     downloads: {
       title: '下载',
