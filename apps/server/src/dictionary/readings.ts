@@ -10,6 +10,8 @@ export interface Reading {
   wordClass: WordClass;
   /** The class that the next word sees, where a contraction changes it: "she's" ends like "is". */
   endsAs?: WordClass;
+  /** Set on a past form such as "saw" or "left", which after "the" is its namesake instead. */
+  needsSubject?: boolean;
   /** The dictionary label whose senses fit, if the class names one. */
   pos?: string;
   /** Natural logarithm of how often the reading is met, in any unit. */
@@ -67,6 +69,15 @@ function ownReadings(record: WordRecord): Reading[] {
     }));
 }
 
+function baseReadings({ key, senses, bases }: WordRecord): Reading[] {
+  const hasNamesake = senses.length > 0 && !key.endsWith('ed');
+  return bases
+    .flatMap(inflectedReading)
+    .map((reading) =>
+      hasNamesake && reading.wordClass === 'past' ? { ...reading, needsSubject: true } : reading,
+    );
+}
+
 const POS_OF_FUNCTION_WORD: Partial<Record<WordClass, string>> = {
   determiner: 'det.',
   subject: 'pron.',
@@ -119,7 +130,7 @@ function findReadings(key: string): Reading[] {
 
   const record = findRecord(key);
   const readings = record
-    ? [...ownReadings(record), ...record.bases.flatMap(inflectedReading)]
+    ? [...ownReadings(record), ...baseReadings(record)]
     : baseByRule(key).flatMap(inflectedReading);
   return readings.length > 0 ? readings : [{ lemma: key, wordClass: 'noun', weight: 0 }];
 }

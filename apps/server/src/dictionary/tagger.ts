@@ -1,5 +1,5 @@
 import type { Reading } from './readings';
-import { AFFINITY, UNLISTED_AFFINITY } from './wordClasses';
+import { AFFINITY, UNLISTED_AFFINITY } from './affinity';
 
 export interface Slot {
   readings: Reading[];
@@ -13,10 +13,15 @@ interface Path {
   previous?: Path;
 }
 
+const RULED_OUT = -7;
+
 function step(from: Reading | undefined, to: Reading, acrossPause: boolean): number {
   const opening = AFFINITY.pause[to.wordClass] ?? 0;
   if (!from) return opening;
-  const affinities = AFFINITY[from.endsAs ?? from.wordClass];
+  const before = from.endsAs ?? from.wordClass;
+  if (to.needsSubject && !acrossPause && (before === 'determiner' || before === 'adjective'))
+    return RULED_OUT;
+  const affinities = AFFINITY[before];
   return acrossPause
     ? (affinities.pause ?? 0) + opening
     : (affinities[to.wordClass] ?? UNLISTED_AFFINITY[to.wordClass] ?? 0);

@@ -12,11 +12,11 @@ export interface LevelAssessment {
 
 /** A whole text averages easy and hard sentences, so its levels lie closer together than a sentence's. */
 const LEVELS_BELOW: [number, VideoLevel][] = [
-  [1.95, 'A1'],
-  [2.55, 'A2'],
-  [3.05, 'B1'],
-  [3.5, 'B2'],
-  [4.2, 'C1'],
+  [2.15, 'A1'],
+  [2.68, 'A2'],
+  [3.2, 'B1'],
+  [3.65, 'B2'],
+  [4.35, 'C1'],
 ];
 const USUAL_WORDS_PER_MINUTE = 160;
 const SCORE_PER_WORD_PER_MINUTE = 0.005;

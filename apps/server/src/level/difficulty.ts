@@ -5,8 +5,8 @@ import { entryOf } from '../dictionary/lookUp';
 import { findRecord } from '../dictionary/store';
 
 /** A least-squares fit to teachers' ratings (1 is A1, 6 is C2): a constant, then a weight for each feature. */
-const CONSTANT = 1.38;
-const WEIGHTS = [0.16, 0.24, 0.14, 0.13];
+const CONSTANT = 1.68;
+const WEIGHTS = [0.12, 0.3, 0.12, 0.18];
 
 const RAREST_WORDS = 3;
 const COMMONEST_COUNT = 200_000;

@@ -30,6 +30,7 @@ const UNLISTED_FORMS: [string, Base][] = [
 ];
 const ALSO_INFLECTED: Partial<Record<Inflection, string>> = { plural: 'num.', degree: 'adv.' };
 const COMMON_RANK = 4000;
+const OFTEN_SPOKEN = 200;
 const SYLLABUS_TAGS = new Set(['zk', 'gk', 'cet4', 'cet6', 'ky']);
 const FORMS_OF_BE = ['am', 'is', 'are', 'was', 'were', 'been', 'being'];
 
@@ -69,6 +70,7 @@ function wordnetBases(form: string): Base[] {
 
 function link(drafts: Drafts, form: string, { lemma, inflection }: Base): void {
   if (NEVER_INFLECTED.has(form) || lemma.length < 2) return;
+  if (inflection === 'plural' && /^(leave|live|halve|shelve)$/.test(lemma)) return;
   const draft = draftFor(drafts, form);
   if (!draft.bases.some((base) => base.lemma === lemma && base.inflection === inflection))
     draft.bases.push({ lemma, inflection });
@@ -80,7 +82,7 @@ function linkListedForms(drafts: Drafts, draft: Draft): void {
     const takesIt = takesInflection(draft, inflection);
     if (takesIt || (inflection !== 'degree' && draft.naming !== 'always'))
       link(drafts, form, { lemma: draft.key, inflection });
-    const isSpoken = (drafts.get(form)?.spokenCount ?? 0) > 0 || draft.spokenCount < 200;
+    const isSpoken = (drafts.get(form)?.spokenCount ?? 0) > 0 || draft.spokenCount < OFTEN_SPOKEN;
     if (takesIt && isSpoken && !draft.forms.includes(form) && !NEVER_INFLECTED.has(form))
       draft.forms.push(form);
   }
@@ -131,12 +133,23 @@ function linkRarePlural(drafts: Drafts, { key, bases, rank, naming, isCurated }:
   }
 }
 
+/** "Talkin" is a place in ECDICT, but in captions it is "talking". */
+function linkDroppedG(drafts: Drafts, draft: Draft): void {
+  const full = draft.key.endsWith('in') ? drafts.get(`${draft.key}g`) : undefined;
+  if (!full?.bases.length || full.spokenCount < OFTEN_SPOKEN || draft.rank < UNRANKED) return;
+  draft.naming = 'rarely';
+  for (const base of full.bases) link(drafts, draft.key, base);
+}
+
 /** Ties each inflected form to its lemmas, from ECDICT's lists and WordNet's, which fill each other's gaps. */
 export function linkInflections(drafts: Drafts): void {
   const words = [...drafts.values()].filter(({ key }) => !key.includes(' '));
   for (const draft of words) linkListedForms(drafts, draft);
   for (const form of new Set([...words.map(({ key }) => key), ...SPOKEN.keys()])) linkByWordnet(drafts, form);
-  for (const draft of words) linkRarePlural(drafts, draft);
+  for (const draft of words) {
+    linkRarePlural(drafts, draft);
+    linkDroppedG(drafts, draft);
+  }
   for (const [form, base] of UNLISTED_FORMS) link(drafts, form, base);
 
   for (const draft of drafts.values()) {
