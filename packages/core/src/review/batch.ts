@@ -62,10 +62,12 @@ export function isGraded({ mode, waiting }: Batch): boolean {
   return mode === 'due' && waiting[0]?.misses === 0;
 }
 
-/** A word is done once it will not come back. */
-export function progressOf({ waiting, firstAnswers }: Batch): { done: number; total: number } {
-  const total = firstAnswers.length + waiting.filter(({ misses }) => misses === 0).length;
-  return { done: total - waiting.length, total };
+/** A missed word counts for half of its share until it will not come back, so the bar never retreats. */
+export function progressOf({ waiting, firstAnswers }: Batch): { done: number; total: number; share: number } {
+  const done = firstAnswers.length;
+  const returning = waiting.filter(({ misses }) => misses > 0).length;
+  const total = done + waiting.length - returning;
+  return { done, total, share: (done - returning / 2) / total };
 }
 
 /** The next day with words due, and how many. Undefined for an empty book. */

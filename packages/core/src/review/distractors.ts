@@ -15,8 +15,20 @@ export const DISTRACTOR_COUNT = 3;
 const SAMPLE_SIZE = 48;
 const SHARED_STEM = 5;
 
+function traitsOf(candidate: Candidate) {
+  const word = candidate.word.toLowerCase();
+  return {
+    candidate,
+    isChinese: isChinese(candidate.gloss),
+    wordClass: partOfSpeech(candidate),
+    start: word[0],
+    end: word.slice(-2),
+  };
+}
+type Traits = ReturnType<typeof traitsOf>;
+
 /** Wrong answers for a book too small to supply its own. */
-const SPARE_WORDS = Object.entries(spareGlosses).map(([word, gloss]) => ({ word, gloss }));
+const SPARE_WORDS = Object.entries(spareGlosses).map(([word, gloss]) => traitsOf({ word, gloss }));
 
 function sample(words: readonly Candidate[], random: Random): readonly Candidate[] {
   if (words.length <= SAMPLE_SIZE) return words;
@@ -46,13 +58,12 @@ export function couldBeConfused(first: Candidate, second: Candidate): boolean {
 const WEIGHTS = { sameLanguage: 20, sameWordClass: 10, chance: 2, sameStart: 1.5, sameEnd: 1, inBook: 1 };
 
 /** A wrong answer tempts when it is of the same word class and looks like the right one. */
-function temptation(target: Candidate, other: Candidate): number {
-  const [word, otherWord] = [target.word.toLowerCase(), other.word.toLowerCase()];
+function temptation(target: Traits, other: Traits): number {
   return (
-    (isChinese(target.gloss) === isChinese(other.gloss) ? WEIGHTS.sameLanguage : 0) +
-    (partOfSpeech(target) === partOfSpeech(other) ? WEIGHTS.sameWordClass : 0) +
-    (word[0] === otherWord[0] ? WEIGHTS.sameStart : 0) +
-    (word.slice(-2) === otherWord.slice(-2) ? WEIGHTS.sameEnd : 0)
+    (target.isChinese === other.isChinese ? WEIGHTS.sameLanguage : 0) +
+    (target.wordClass === other.wordClass ? WEIGHTS.sameWordClass : 0) +
+    (target.start === other.start ? WEIGHTS.sameStart : 0) +
+    (target.end === other.end ? WEIGHTS.sameEnd : 0)
   );
 }
 
@@ -65,11 +76,15 @@ export function pickDistractors(
   book: readonly Candidate[],
   { random, sentence = '' }: { random: Random; sentence?: string },
 ): Candidate[] {
-  const scored = (bonus: number) => (candidate: Candidate) => ({
-    candidate,
-    score: bonus + temptation(target, candidate) + WEIGHTS.chance * random(),
+  const wanted = traitsOf(target);
+  const scored = (bonus: number) => (traits: Traits) => ({
+    candidate: traits.candidate,
+    score: bonus + temptation(wanted, traits) + WEIGHTS.chance * random(),
   });
-  const ranked = [...sample(book, random).map(scored(WEIGHTS.inBook)), ...SPARE_WORDS.map(scored(0))];
+  const ranked = [
+    ...sample(book, random).map(traitsOf).map(scored(WEIGHTS.inBook)),
+    ...SPARE_WORDS.map(scored(0)),
+  ];
   ranked.sort((first, second) => second.score - first.score);
 
   const picked: Candidate[] = [];

@@ -8,6 +8,8 @@ import { CurveFrame, fallPoints, toX, toY } from './CurveFrame';
 
 const SHOWN_FALLS = 6;
 
+const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
+
 /** One word's reviews so far, and its place today on the fall towards the next. */
 export function WordCurve({ entry }: { entry: VocabEntry }) {
   const { t } = useTranslation();
@@ -16,12 +18,16 @@ export function WordCurve({ entry }: { entry: VocabEntry }) {
   const falls = fallsOf(entry, now, SHOWN_FALLS);
   const start = falls[0]?.from ?? now;
   const end = falls.at(-1)?.to ?? now;
-  const shareOf = (time: number) => (time - start) / (end - start);
+  // In true scale, a one-day fall beside a sixty-day one would be too thin to see.
+  const widths = falls.map(({ from, to }) => Math.sqrt(to - from));
+  const edgeOf = (index: number) => sum(widths.slice(0, index)) / sum(widths);
   const endLabel = end > now ? t('memory.curve.nextReview', { date: shortDate(end) }) : t('book.due.now');
 
   return (
     <CurveFrame labels={[shortDate(start), endLabel]} explanation={t('memory.curve.ofWord')}>
-      {falls.map(({ from, to, intervalMs, wasRemembered }) => {
+      {falls.map(({ from, to, intervalMs, wasRemembered }, index) => {
+        const shareOf = (time: number) =>
+          edgeOf(index) + ((edgeOf(index + 1) - edgeOf(index)) * (time - from)) / (to - from);
         const isCurrent = wasRemembered === undefined;
         const markedAt = isCurrent ? now : to;
         const [x, y] = [toX(shareOf(markedAt)), toY(strengthAt((markedAt - from) / intervalMs))];

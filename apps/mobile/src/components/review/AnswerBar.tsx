@@ -12,21 +12,14 @@ interface Props {
   answer: Answer | undefined;
   /** Absent until something is selected or typed. */
   onCheck?(): void;
-  onGiveUp(): void;
   onNext(): void;
 }
 
-export function AnswerBar({ isRight, answer, onCheck, onGiveUp, onNext }: Props) {
+export function AnswerBar({ isRight, answer, onCheck, onNext }: Props) {
   const { t } = useTranslation();
   const { relativeDay } = useDayWords();
-  if (isRight === undefined) {
-    return (
-      <View style={styles.row}>
-        <Button variant="outline" label={t('review.dontKnow')} onPress={onGiveUp} style={styles.other} />
-        <Button label={t('common.check')} disabled={!onCheck} onPress={onCheck} style={styles.main} />
-      </View>
-    );
-  }
+  if (isRight === undefined)
+    return <Button label={t('common.check')} disabled={!onCheck} onPress={onCheck} />;
   return (
     <>
       <View style={styles.row}>
@@ -44,7 +37,5 @@ export function AnswerBar({ isRight, answer, onCheck, onGiveUp, onNext }: Props)
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  other: { flexGrow: 1, maxWidth: '100%' },
-  main: { flexGrow: 6, maxWidth: '100%' },
   outcome: { flexGrow: 1, flexBasis: 140, textAlign: 'right' },
 });

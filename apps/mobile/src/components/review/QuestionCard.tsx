@@ -24,6 +24,7 @@ interface Props {
   hasSound: boolean;
   onReply(reply: Reply): void;
   onSubmit?(): void;
+  onGiveUp(): void;
   onQuiet(): void;
 }
 
@@ -35,13 +36,17 @@ export function QuestionCard({
   hasSound,
   onReply,
   onSubmit,
+  onGiveUp,
   onQuiet,
 }: Props) {
   const { t } = useTranslation();
   const [clipFailed, setClipFailed] = useState(false);
   const [wantsClip, setWantsClip] = useState(question.kind === 'gap' || question.kind === 'dictation');
+  // A signal that comes and goes must not switch a question back and forth.
+  const [wasSilenced, setSilenced] = useState(false);
+  if (!hasSound && !wasSilenced) setSilenced(true);
   const isChecked = isRight !== undefined;
-  const canListen = hasSound && !clipFailed;
+  const canListen = !wasSilenced && !clipFailed;
   const kind = canListen ? question.kind : withoutSound(question.kind);
   const clip = canListen && question.example ? clipOf(question.example) : undefined;
   const showsClip = wantsClip && clip !== undefined;
@@ -88,8 +93,13 @@ export function QuestionCard({
           onReply={onReply}
         />
       )}
-      {!isChecked && (kind === 'listen' || showsClip) && (
-        <Button variant="text" compact label={t('review.cannotListen')} onPress={onQuiet} />
+      {!isChecked && (
+        <View style={styles.ways}>
+          <Button variant="text" compact label={t('review.dontKnow')} onPress={onGiveUp} />
+          {(kind === 'listen' || showsClip) && (
+            <Button variant="text" compact label={t('review.cannotListen')} onPress={onQuiet} />
+          )}
+        </View>
       )}
     </Card>
   );
@@ -97,5 +107,6 @@ export function QuestionCard({
 
 const styles = StyleSheet.create({
   task: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  ways: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly', marginVertical: -space.xs },
   instruction: { flex: 1 },
 });

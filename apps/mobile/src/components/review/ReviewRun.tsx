@@ -3,7 +3,7 @@ import type { BookActions } from '@english-podcast/core/vocabulary/actions';
 import type { Book } from '@english-podcast/core/vocabulary/book';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import { Keyboard, type ScrollView } from 'react-native';
 import { useBookCounts } from '../../hooks/useBook';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useReply } from '../../hooks/useReply';
@@ -43,6 +43,10 @@ export function ReviewRun({ book, actions, firstMode }: Props) {
   useEffect(() => {
     scroll.current?.scrollTo({ y: 0, animated: false });
   }, [serial, isRight]);
+  useEffect(() => {
+    const showField = Keyboard.addListener('keyboardDidShow', () => scroll.current?.scrollToEnd());
+    return () => showField.remove();
+  }, []);
 
   const title = t(`review.title.${batch.mode}`);
   const saveWarning = cannotSave && (
@@ -73,7 +77,7 @@ export function ReviewRun({ book, actions, firstMode }: Props) {
     );
   }
 
-  const { done, total } = progressOf(batch);
+  const { done, total, share } = progressOf(batch);
   const progress = t('review.progress', { done, total });
   const submit = verdict === undefined ? undefined : () => check(verdict);
   return (
@@ -91,17 +95,9 @@ export function ReviewRun({ book, actions, firstMode }: Props) {
           {undoButton}
         </>
       }
-      footer={
-        <AnswerBar
-          isRight={isRight}
-          answer={last?.answer}
-          onCheck={submit}
-          onGiveUp={() => check(false)}
-          onNext={next}
-        />
-      }
+      footer={<AnswerBar isRight={isRight} answer={last?.answer} onCheck={submit} onNext={next} />}
     >
-      <ProgressBar label={progress} share={done / total} />
+      <ProgressBar label={progress} share={share} />
       {saveWarning}
       <QuestionCard
         key={serial}
@@ -112,6 +108,7 @@ export function ReviewRun({ book, actions, firstMode }: Props) {
         hasSound={isOnline && !isQuiet}
         onReply={setReply}
         onSubmit={submit}
+        onGiveUp={() => check(false)}
         onQuiet={() => setQuiet(true)}
       />
     </Screen>
