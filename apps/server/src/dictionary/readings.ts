@@ -129,6 +129,9 @@ function findReadings(key: string): Reading[] {
   if (contraction) return contractionReadings(contraction.host, contraction.ending);
 
   const record = findRecord(key);
+  const unaccented = key.normalize('NFD').replace(/\p{M}/gu, '');
+  if (!record && unaccented !== key && findRecord(unaccented)) return readingsOf(unaccented);
+
   const readings = record
     ? [...ownReadings(record), ...baseReadings(record)]
     : baseByRule(key).flatMap(inflectedReading);

@@ -47,6 +47,10 @@ test.each([
   expect(tokenOf(line, text).lemma).toBe(lemma);
 });
 
+test('an accent typed as its own character stays in its word', () => {
+  expect(annotate('A nai\u0308ve plan').map(({ lemma }) => lemma)).toEqual(['a', 'naive', 'plan']);
+});
+
 test('the sense follows the part of speech', () => {
   expect(senseOf('I want to book a table.', 'book').pos).toBe('v.');
   expect(senseOf('I read the book.', 'book').pos).toBe('n.');

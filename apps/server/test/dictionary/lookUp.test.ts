@@ -22,6 +22,7 @@ test.each(
     things: 'thing',
     better: 'good',
     talkin: 'talk',
+    cafés: 'cafe',
     'check-ins': 'check-in',
     "teacher's": 'teacher',
     ' "Thrives," ': 'thrive',

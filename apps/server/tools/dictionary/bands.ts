@@ -52,13 +52,20 @@ function ownBand({ tags, rank, spokenCount, naming, senses }: Draft): number {
   );
 }
 
+function partBand(drafts: Drafts, part: string): number {
+  const draft = drafts.get(part);
+  return draft ? ownBand(draft) : HARDEST_BAND;
+}
+
 function familyBands(drafts: Drafts, { key, bases }: Draft): number[] {
+  const parts = key.split('-');
   const bandOf = (stem: string) => {
     const draft = drafts.get(stem);
     return draft?.senses.length && stem.length > 3 ? ownBand(draft) : HARDEST_BAND;
   };
   return [
     bandOf(britishSpelling(key)),
+    ...(parts.length > 1 ? [Math.max(...parts.map((part) => partBand(drafts, part))) + 1] : []),
     ...bases.map(({ lemma }) => bandOf(lemma)),
     ...AFFIXES.filter(([affix]) => affix.test(key)).map(
       ([affix, ending, added]) => bandOf(key.replace(affix, ending)) + added,

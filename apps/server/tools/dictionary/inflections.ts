@@ -30,6 +30,7 @@ const UNLISTED_FORMS: [string, Base][] = [
 ];
 const ALSO_INFLECTED: Partial<Record<Inflection, string>> = { plural: 'num.', degree: 'adv.' };
 const COMMON_RANK = 4000;
+const RARE_RANK = 30_000;
 const OFTEN_SPOKEN = 200;
 const SYLLABUS_TAGS = new Set(['zk', 'gk', 'cet4', 'cet6', 'ky']);
 const FORMS_OF_BE = ['am', 'is', 'are', 'was', 'were', 'been', 'being'];
@@ -136,8 +137,8 @@ function linkRarePlural(drafts: Drafts, { key, bases, rank, naming, isCurated }:
 /** "Talkin" is a place in ECDICT, but in captions it is "talking". */
 function linkDroppedG(drafts: Drafts, draft: Draft): void {
   const full = draft.key.endsWith('in') ? drafts.get(`${draft.key}g`) : undefined;
-  if (!full?.bases.length || full.spokenCount < OFTEN_SPOKEN || draft.rank < UNRANKED) return;
-  draft.naming = 'rarely';
+  if (!full?.bases.length || full.spokenCount < OFTEN_SPOKEN || draft.rank < RARE_RANK) return;
+  Object.assign(draft, { naming: 'rarely', rank: UNRANKED, tags: [] });
   for (const base of full.bases) link(drafts, draft.key, base);
 }
 

@@ -9,7 +9,8 @@ export interface SpokenToken {
 const LETTER = 'A-Za-zÀ-ÖØ-öø-ɏ';
 const SOUND_LABEL = String.raw`\[[^\[\]]{0,80}\]`;
 const INITIALS = String.raw`(?:[A-Za-z]\.){2,}`;
-const RUN = String.raw`[$£€¥]?[${LETTER}\d]+(?:(?:['’-]|(?<=\d)[.,:](?=\d))[${LETTER}\d]+)*%?`;
+const PIECE = String.raw`[${LETTER}\d](?:[${LETTER}\d]|[\u0300-\u036f])*`;
+const RUN = String.raw`[$£€¥]?${PIECE}(?:(?:['’-]|(?<=\d)[.,:](?=\d))${PIECE})*%?`;
 const TOKEN = new RegExp(`${SOUND_LABEL}|${INITIALS}|${RUN}`, 'g');
 const STARTS_WITH_LETTER = new RegExp(`^[${LETTER}]`);
 
