@@ -23,13 +23,14 @@ export function PracticeScreen() {
         </Text>
         <ListRow
           icon="earth"
-          tone="amber"
+          tone="green"
           title={t('lessons.title')}
           caption={t('practice.lessons')}
           onPress={() => navigation.navigate('Countries')}
         />
         <ListRow
           icon="chatbubbles"
+          tone="purple"
           title={t('patterns.title')}
           caption={t('practice.patterns')}
           onPress={() => navigation.navigate('Patterns')}

@@ -36,8 +36,9 @@ export function Round({ game, roundId, questions, onFinish }: Props) {
   const isComplete = picked.length === (game === 'sentence' ? question.choices.length : 1);
   const step = t('games.step', { step: index + 1, total: questions.length });
   const Answer = game === 'sentence' ? Tiles : Choices;
-  const correction = game === 'sentence' && !isRight && t('games.answer', { answer: question.answer });
-  const explanation = question.scene ? t('games.meaning', { meaning: question.scene.answerZh }) : correction;
+  const explanation = [!isRight && t('games.answer', { answer: question.answer }), question.scene?.answerZh]
+    .filter(Boolean)
+    .join('\n');
 
   function pick(positions: number[]): void {
     feelSelection();
@@ -53,7 +54,7 @@ export function Round({ game, roundId, questions, onFinish }: Props) {
     <>
       <Verdict isRight={isRight} />
       {explanation ? (
-        <Text color={colors.muted} centered>
+        <Text variant="small" color={colors.muted} centered>
           {explanation}
         </Text>
       ) : null}

@@ -1,7 +1,7 @@
 import type { Lesson } from '@english-podcast/core/wire/lessons';
-import { useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDialogue } from '../../hooks/useDialogue';
 import { useLanguage } from '../../hooks/useLanguage';
 import { space } from '../../lib/theme';
@@ -20,7 +20,13 @@ export function Dialogue({ lesson, onDone }: { lesson: Lesson; onDone(): void })
   const language = useLanguage();
   const { messages, waiting, used, badges, reply } = useDialogue(lesson);
   const chat = useRef<ScrollView>(null);
-  const showLatest = () => chat.current?.scrollToEnd();
+  const [questionTop, setQuestionTop] = useState(0);
+  // Where the question and its replies do not both fit, as above a keyboard, the question stays in view.
+  const showLatest = useCallback(() => {
+    if (waiting) chat.current?.scrollTo({ y: questionTop - space.sm });
+    else chat.current?.scrollToEnd();
+  }, [waiting, questionTop]);
+  useEffect(showLatest, [showLatest]);
   const tally = { used: used.length, total: lesson.words.length };
   return (
     <Screen
@@ -38,7 +44,15 @@ export function Dialogue({ lesson, onDone }: { lesson: Lesson; onDone(): void })
         contentContainerStyle={styles.chat}
       >
         {messages.map((message, index) => (
-          <Bubble key={index} message={message} />
+          <View
+            key={index}
+            onLayout={({ nativeEvent }) =>
+              index === messages.length - 1 && setQuestionTop(nativeEvent.layout.y)
+            }
+            style={styles.message}
+          >
+            <Bubble message={message} />
+          </View>
         ))}
         {waiting ? (
           <ReplyChoices key={`choices-${messages.length}`} turn={waiting} onReply={reply} />
@@ -54,4 +68,4 @@ export function Dialogue({ lesson, onDone }: { lesson: Lesson; onDone(): void })
   );
 }
 
-const styles = StyleSheet.create({ chat: { gap: space.row, padding: space.md } });
+const styles = StyleSheet.create({ chat: { gap: space.row, padding: space.md }, message: { gap: space.xs } });

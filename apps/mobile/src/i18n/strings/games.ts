@@ -18,7 +18,6 @@ export const games = bilingual(
     scene: { title: 'Scene simulation', caption: 'Choose the reply that fits', ask: '{{role}}:' },
     step: 'Question {{step}} of {{total}}',
     answer: 'Answer: {{answer}}',
-    meaning: 'The right reply means: {{meaning}}',
     seeResult: 'See result',
     capped: {
       title: "You have played today's 3 free games",
@@ -51,7 +50,6 @@ export const games = bilingual(
     scene: { title: '情景模拟', caption: '选出最合适的回答', ask: '{{role}}：' },
     step: '第 {{step}}/{{total}} 题',
     answer: '答案：{{answer}}',
-    meaning: '正确回答的意思：{{meaning}}',
     seeResult: '查看成绩',
     capped: { title: '今天的 3 局免费游戏已用完', hint: '零点后可再玩 3 局，Pro 不限局数。' },
     empty: { title: '暂时没有题目', hint: '题目来自你的生词本和场景课。', action: '去看视频' },
