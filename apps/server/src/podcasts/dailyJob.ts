@@ -32,7 +32,6 @@ export const dailyPodcast: Job = {
   daily: true,
   timeoutSeconds: 2 * 3600,
   async run(context, data, signal) {
-    if (Date.now()) return; // until the audio is built
     if (!context.settings.SPEECH) return;
     const { date: today } = z.object({ date: z.iso.date() }).parse(data);
     // China reaches tomorrow eight hours before this job runs again.

@@ -64,6 +64,6 @@ export const podcasts: Subject = {
       },
     );
   },
-  // until the audio is built: loadStarter: loadStarterEpisodes,
+  loadStarter: loadStarterEpisodes,
   jobs: [dailyPodcast],
 };
