@@ -1,6 +1,5 @@
 import { mkdir } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
-import { resolve } from 'node:path';
 import type { Context } from './context';
 import { connect } from './db/connect';
 import { remember } from './db/serverState';
@@ -9,7 +8,7 @@ import { createJobs } from './jobs/jobs';
 import { createLog } from './log';
 import { MediaStore } from './media/store';
 import { newSecret } from './secrets';
-import { isLoopback, type Settings } from './settings';
+import { isLoopback, mediaFolderOf, type Settings } from './settings';
 import { subjects } from './subjects';
 
 async function loadStarterLibrary(context: Context): Promise<void> {
@@ -37,11 +36,7 @@ export async function startServer(settings: Settings, { now, print }: Pick<Conte
     const signingSecret = await exclusively(() => remember(db, 'signingSecret', newSecret));
     const editorToken =
       settings.EDITOR_TOKEN ?? (await exclusively(() => remember(db, 'editorToken', newSecret)));
-    const media = new MediaStore(
-      resolve(settings.MEDIA_DIR ?? `${settings.DATA_DIR}/media`),
-      signingSecret,
-      now,
-    );
+    const media = new MediaStore(mediaFolderOf(settings), signingSecret, now);
     const allJobs = Object.values(subjects).flatMap((subject) => subject.jobs ?? []);
     const jobs = createJobs(connection, allJobs, () => context);
     const context: Context = { settings, db, media, jobs, log, now, print };

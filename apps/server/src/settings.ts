@@ -1,3 +1,4 @@
+import { resolve } from 'node:path';
 import { z } from 'zod';
 import { curationSettings } from './curation/settings';
 import { speechSettings } from './speech/settings';
@@ -29,6 +30,10 @@ const settingsSchema = z.object({
   ...speechSettings,
 });
 export type Settings = z.infer<typeof settingsSchema>;
+
+export function mediaFolderOf({ MEDIA_DIR, DATA_DIR }: Settings): string {
+  return resolve(MEDIA_DIR ?? `${DATA_DIR}/media`);
+}
 
 export function isLoopback(host: string): boolean {
   return /^(localhost|127(\.\d+){3}|::1|\[::1\])$/.test(host);

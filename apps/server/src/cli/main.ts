@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import packageJson from '../../../../package.json';
+import { addBackupCommands } from '../backup/commands';
 import { addBillingCommands } from '../billing/commands';
 import { addCurationCommands } from '../curation/commands';
 import { addLessonCommands } from '../lessons/commands';
@@ -29,6 +30,7 @@ addPodcastCommands(program);
 addLessonCommands(program);
 addPatternCommands(program);
 addBillingCommands(program);
+addBackupCommands(program);
 
 try {
   await program.parseAsync();

@@ -16,7 +16,7 @@ export interface Connection {
   close(): Promise<void>;
 }
 
-export const migrationsFolder = packagePath('apps/server/migrations');
+export const MIGRATIONS_FOLDER = packagePath('apps/server/migrations');
 
 /** The rows of a query written in SQL, whichever driver runs it. */
 export async function queryRows<Row>(db: Database, query: SQL): Promise<Row[]> {

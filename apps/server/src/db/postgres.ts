@@ -2,11 +2,15 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { type Connection, migrationsFolder } from './database';
+import type { Connection } from './database';
 
 const SET_UP_LOCK = 4600;
 
-export async function connectPostgres(connectionString: string, log: Logger): Promise<Connection> {
+export async function connectPostgres(
+  connectionString: string,
+  migrationsFolder: string,
+  log: Logger,
+): Promise<Connection> {
   const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 5000 });
   // Without listeners, a connection that the database drops would end the process.
   pool.on('error', () => undefined);

@@ -25,10 +25,10 @@ async function administer(statement: string) {
 }
 
 /** Settings for a new, empty server: on PostgreSQL when TEST_DATABASE_URL is set, else embedded. */
-export async function createStorage() {
+export async function createStorage({ embedded = !process.env.TEST_DATABASE_URL } = {}) {
   const DATA_DIR = await mkdtemp(join(tmpdir(), 'english-podcast-'));
   const removeFolder = () => rm(DATA_DIR, { recursive: true, force: true });
-  if (!process.env.TEST_DATABASE_URL) {
+  if (embedded) {
     await ensureTemplate();
     await cp(template, join(DATA_DIR, 'database'), { recursive: true });
     return { env: { DATA_DIR }, remove: removeFolder };

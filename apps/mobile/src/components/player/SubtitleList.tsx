@@ -40,7 +40,9 @@ export const SubtitleList = memo(function SubtitleList({
 
   useEffect(() => {
     if (!isFollowing || !hasLoaded) return;
+    let hasStopped = false;
     const scrollToActive = (animated: boolean) => {
+      if (hasStopped) return;
       const index = Math.min(karaoke.getState().line, lines.length - 1);
       if (index > 0) return list.current?.scrollToIndex({ index, animated, viewPosition: RESTING_PLACE });
       return list.current?.scrollToTop({ animated });
@@ -48,10 +50,14 @@ export const SubtitleList = memo(function SubtitleList({
     // A long jump lands by estimated heights, so it is made again once its rows have been measured.
     const jump = () => void Promise.resolve(scrollToActive(false)).then(() => scrollToActive(false));
     jump();
-    return karaoke.subscribe(({ line }, before) => {
+    const unsubscribe = karaoke.subscribe(({ line }, before) => {
       if (Math.abs(line - before.line) > NEARBY_LINES) jump();
       else if (line !== before.line) void scrollToActive(true);
     });
+    return () => {
+      hasStopped = true;
+      unsubscribe();
+    };
   }, [karaoke, isFollowing, hasLoaded, mode, lines.length]);
 
   const onPlayFrom = useCallback(
