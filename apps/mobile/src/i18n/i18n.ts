@@ -1,6 +1,7 @@
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { Platform } from 'react-native';
 import { account } from './strings/account';
 import { book } from './strings/book';
 import { common } from './strings/common';
@@ -57,6 +58,9 @@ export function deviceLanguage(): Language {
 }
 
 export function startI18n(): void {
+  // A browser picks Chinese glyph shapes and a screen reader's voice by this.
+  if (Platform.OS === 'web')
+    i18next.on('languageChanged', (language) => (document.documentElement.lang = language));
   void i18next.use(initReactI18next).init({
     lng: deviceLanguage(),
     resources: { zh: textIn('zh'), en: textIn('en') },

@@ -1,7 +1,8 @@
 import type { LearnerLevel } from '@english-podcast/core/levels';
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { LevelChoices } from '../components/account/LevelChoices';
 import { SlidePicture } from '../components/account/SlidePicture';
 import { WelcomePage } from '../components/account/WelcomePage';
@@ -22,6 +23,16 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
   const text = slide ? (`account.slides.${slide}` as const) : 'account.level';
   const next = () => (slide ? setStep(step + 1) : navigation.navigate('SignIn', { level }));
   const skip = () => (slide ? setStep(STEPS) : navigation.navigate('SignIn'));
+
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android' || step === 1) return;
+      return BackHandler.addEventListener('hardwareBackPress', () => {
+        setStep(step - 1);
+        return true;
+      }).remove;
+    }, [step]),
+  );
 
   return (
     <WelcomePage

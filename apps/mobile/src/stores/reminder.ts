@@ -30,6 +30,13 @@ export function acknowledgeReminderTap(): void {
   useReminder.setState({ wasTapped: false });
 }
 
+async function keepChoice(choice: 'on' | 'off'): Promise<void> {
+  const target = open;
+  if (!target) return;
+  await storageOf(target.userId).write([[KEY, choice]]);
+  if (open === target) useReminder.setState({ choice });
+}
+
 async function applyChoice(): Promise<void> {
   const isAllowed = await reminders.isAllowed();
   useReminder.setState({ isAllowed });
@@ -37,6 +44,8 @@ async function applyChoice(): Promise<void> {
   if (isAllowed && isWanted()) await reminders.schedule(getPreference('reminderTime'));
   // Asked again, since the learner may have signed out meanwhile.
   if (!isAllowed || !isWanted()) await reminders.cancel();
+  // Older Androids allow it unasked. Noting that lets a later refusal be told from a question never put.
+  else if (!useReminder.getState().choice) await keepChoice('on');
 }
 
 /** Keeps the device's reminder in step with the time, the language, the permission and the time zone. */
@@ -69,11 +78,8 @@ export function closeReminder(): void {
 
 /** Turning it on asks for the permission. Rejects when the choice cannot be stored. */
 export async function chooseReminder(choice: 'on' | 'off'): Promise<void> {
-  const target = open;
   if (choice === 'on') await reminders.requestPermission();
-  const isAllowed = await reminders.isAllowed();
-  if (!target || open !== target) return;
-  await storageOf(target.userId).write([[KEY, choice]]);
-  useReminder.setState({ choice, isAllowed });
-  target.reschedule();
+  useReminder.setState({ isAllowed: await reminders.isAllowed() });
+  await keepChoice(choice);
+  open?.reschedule();
 }
