@@ -44,6 +44,13 @@ test('text reads the same however it was saved', async () => {
   expect(tokens.map((token) => token.text).slice(1, 5)).toEqual(['doesn’t', 'like', 'the', 'café']);
 });
 
+test('one curly apostrophe in a short UTF-8 file is not taken for another encoding', async () => {
+  const { tokens } = await analyzeFile(
+    save('curly.txt', 'Today’s news shows that he has lost his hope in the peace.'),
+  );
+  expect(tokens[0]).toEqual({ text: 'Today’s', lemma: 'today' });
+});
+
 test('subtitles saved as .txt are read as subtitles', async () => {
   expect((await analyzeFile(save('captions.txt', SUBRIP))).wordsPerMinute).toBe(120);
 });
