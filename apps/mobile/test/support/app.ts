@@ -22,7 +22,10 @@ export async function settle(action?: () => unknown, ms = SETTLE_MS) {
 export function quit() {
   library?.cleanup();
   library = undefined;
+  // Clearing the timers also winds the clock back.
+  const now = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(now);
   phone.listeners.clear();
 }
 

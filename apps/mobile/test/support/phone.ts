@@ -15,6 +15,8 @@ function newPhone() {
       launchedBy: undefined,
     },
     openedSettings: 0,
+    /** The settings with which Android's time picker was last opened. */
+    timeDialog: undefined,
     /** What Apple's sheet answers: a credential, or an error. */
     apple: {
       identityToken: 'apple-identity',

@@ -57,6 +57,11 @@ const STAND_INS = {
       recordError: (_crashlytics, error) => phone.crashReports.push(error),
     };
   },
+  '@react-native-community/datetimepicker': () => ({
+    __esModule: true,
+    default: 'DateTimePicker',
+    DateTimePickerAndroid: { open: (dialog) => (phone.timeDialog = dialog) },
+  }),
   '@notifee/react-native': notifeeStandIn,
   'expo-video': videoStandIn,
   'expo-speech': () => ({ speak: (_text, { onDone }) => onDone(), stop: async () => {} }),
