@@ -1,6 +1,6 @@
 import type { Context } from '../context';
 import { readSubtitleFile } from '../subtitles/file';
-import { type ImportedTrack, importSubtitles } from '../subtitles/import';
+import { type ImportedTrack, importSubtitles, type SubtitleSources } from '../subtitles/import';
 import { SupplyError } from './errors';
 import { type CaptionTrack, captionTracks, type VideoInfo } from './platform/info';
 import { Platform, type PlatformVideo } from './platform/ytDlp';
@@ -70,12 +70,24 @@ async function buildSubtitles(ingest: Ingest, fetchers: Partial<ReturnType<typeo
   const english = await obtain('subtitles');
   if (!english) throw new SupplyError('It has no English captions: approve it with --subtitles FILE');
 
-  // Chinese and word times from the platform are extras: a video is worth having without them.
-  const extra = (field: 'zh' | 'timing') =>
-    ingest.candidate.uploads[field] ? obtain(field) : obtain(field).catch(() => undefined);
-  const alone = await importSubtitles({ english });
-  const hasOwnChinese = alone.lines.some((line) => line.textZh) && !ingest.candidate.uploads.zh;
-  const chinese = hasOwnChinese ? undefined : await extra('zh');
-  const timing = alone.lines.some((line) => line.times) ? undefined : await extra('timing');
-  return chinese || timing ? importSubtitles({ english, chinese, timing }) : alone;
+  let sources: SubtitleSources = { english };
+  let track = await importSubtitles(sources);
+  const extras = [
+    { field: 'zh', role: 'chinese', isLacking: !track.lines.some((line) => line.textZh) },
+    { field: 'timing', role: 'timing', isLacking: !track.lines.some((line) => line.times) },
+  ] as const;
+  for (const { field, role, isLacking } of extras) {
+    const isEditors = field in ingest.candidate.uploads;
+    try {
+      const file = (isLacking || isEditors) && (await obtain(field));
+      if (!file) continue;
+      track = await importSubtitles({ ...sources, [role]: file });
+      sources = { ...sources, [role]: file };
+    } catch (err) {
+      // The platform's Chinese and word times are extras: a video is worth having without them.
+      if (isEditors || ingest.signal.aborted) throw err;
+      ingest.context.log.warn({ err }, `${ingest.candidate.id} goes without the platform's ${role} track`);
+    }
+  }
+  return track;
 }

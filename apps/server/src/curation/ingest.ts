@@ -92,7 +92,7 @@ async function storeMedia(
 
   await context.media.copyIn(thumbnailKey(candidate.id), thumbnail);
   await context.media.copyIn(videoFileKey(candidate.id), video);
-  return { durationSec, storedBytes: size };
+  return { durationSec: source.durationSec || durationSec, storedBytes: size };
 }
 
 export function checkSubtitlesFit(lines: DraftLine[], durationSec: number): void {

@@ -1,5 +1,5 @@
-import chardet from 'chardet';
-import iconv from 'iconv-lite';
+import { decodeText } from '../decodeText';
+import { countHan } from './chineseText';
 import { textOf, type Cue } from './cue';
 import { SubtitleError } from './error';
 import { isAss, readAss } from './formats/ass';
@@ -11,8 +11,10 @@ import { withoutRollingRepeats } from './rolling';
 
 const NOT_SUBTITLES = 'it holds no subtitles (SRT, WebVTT, ASS, YouTube json3 or Whisper JSON)';
 /** What Chinese or curly quotes turn into when they are read in the wrong encoding. */
-const GARBLED = /[\uFFFD\uFF61-\uFF9F]|(?:(?!\s)[\u0080-\u02FF]){4}|â€|锟斤拷/;
-const SAMPLE_BYTES = 64 * 1024;
+const GARBLED = /[\uFFFD\uFF61-\uFF9F]|(?:(?!\s)[\u0080-\u02FF]){4}|â€|Ã[\u0080-\u009F\u00A1-\u00BF]|锟斤拷/;
+const OTHER_SCRIPTS = /^(EUC-|Shift_JIS|KOI8|ISO-8859-[5-8]|windows-(125[1356]|874))/;
+const MIN_BIG5_CHARACTERS = 60;
+const MAX_PIECES = 5 * MAX_TRACK_WORDS;
 const SHOWN_WITHOUT_END_MS = 2000;
 
 /** The file's cues in time order, each with text and a length. The format is told from the content. */
@@ -21,18 +23,29 @@ export function readCues(bytes: Uint8Array): Cue[] {
   if (bytes.length > MAX_SUBTITLE_BYTES) {
     throw new SubtitleError(`it is larger than the limit of ${MAX_SUBTITLE_BYTES / 1024 / 1024} MB`);
   }
-  // chardet takes seconds over megabytes, and learns nothing from a file's ASCII opening.
-  const sampleStart = Math.max(0, bytes.findIndex((byte) => byte > 0x7f) - 4);
-  const encoding = chardet.detect(bytes.subarray(sampleStart, sampleStart + SAMPLE_BYTES)) ?? 'UTF-8';
-  if (!iconv.encodingExists(encoding)) throw new SubtitleError(NOT_SUBTITLES);
-  const text = iconv.decode(Buffer.from(bytes), encoding).replace(/\r+\n?/g, '\n');
-
-  const cues = readerFor(text)(text).filter((cue) => cue.rows.length > 0);
+  const { text, encoding } = decodeText(Buffer.from(bytes));
+  checkPieceCount(text);
+  const cues = readerFor(text)(text.replace(/\r+\n?/g, '\n')).filter((cue) => cue.rows.length > 0);
   if (cues.length === 0) throw new SubtitleError(NOT_SUBTITLES);
   checkCues(cues);
+  if (isMisread(text, encoding)) throw new SubtitleError('its text would be garbled: save it as UTF-8');
   return withoutRollingRepeats(cues.toSorted((a, b) => a.startMs - b.startMs)).map((cue) =>
     cue.endMs > cue.startMs ? cue : { ...cue, endMs: cue.startMs + SHOWN_WITHOUT_END_MS },
   );
+}
+
+/** A few Chinese characters in an old encoding also pass for Japanese, Korean or other Chinese characters. */
+function isMisread(text: string, encoding: string): boolean {
+  if (encoding === 'Big5') return countHan(text) < MIN_BIG5_CHARACTERS;
+  return encoding === 'GB18030' ? /\p{Co}/u.test(text) : OTHER_SCRIPTS.test(encoding);
+}
+
+/** Refuses, before any parsing, a file of more words, rows and tags than a track within the limits has. */
+function checkPieceCount(text: string): void {
+  const separator = isJson(text) ? /[,[{]| (?=\p{L})/gu : /[\n<{\\]|[^\S\n]+/g;
+  for (let count = 0; separator.test(text); count++) {
+    if (count > MAX_PIECES) throw new SubtitleError(`it has more than the limit of ${MAX_TRACK_WORDS} words`);
+  }
 }
 
 function readerFor(text: string): (text: string) => Cue[] {

@@ -60,6 +60,12 @@ test('adding it again, or with a bad file, fails with one line', async () => {
   ]);
 });
 
+test('a subtitle file past the limit is refused by name of the limit', async () => {
+  writeFileSync(at('huge'), Buffer.alloc(30 * 1024 ** 2));
+  const { stderr } = await cli('add', at('Bee dances.avi'), '--category', 'tech', '--subtitles', at('huge'));
+  expect(stderr).toBe('subtitles: is larger than the limit of 20 MB');
+});
+
 test('a corrected track is a new revision that keeps the word times', async () => {
   await cli('export-track', id, at('track.vtt'));
   writeFileSync(

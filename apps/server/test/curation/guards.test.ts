@@ -1,6 +1,8 @@
 import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { Server as ProxyServer } from 'proxy-chain';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { Platform } from '../../src/curation/platform/ytDlp';
 import { startTestServer } from '../support/server';
 import { editorSteps, uploadForm } from './editor';
 import { CAPTIONS, makeRecording } from './recordings';
@@ -95,4 +97,25 @@ test('a video past the media budget is refused, and leaves nothing behind', asyn
   expect((await addUrl(url)).reason).toContain('does not fit in the media budget of 0.001 GB');
   expect(readdirSync(server.context.media.path('work'))).toEqual([]);
   expect((await server.editor.get('/editor/overview')).body.storedBytes).toBe(0);
+});
+
+test("an allowed host is reached by name, and through the operator's proxy when there is one", async () => {
+  const upstream = new ProxyServer({ host: '127.0.0.1', port: 0 });
+  await upstream.listen();
+  onTestFinished(() => upstream.close(true));
+  const { settings } = server.context;
+  const named = platform.host.replace('127.0.0.1', 'localhost');
+  const byName = new Platform({ ...settings, ALLOWED_PRIVATE_HOSTS: [named] });
+  expect((await byName.list(`http://${named}/feed.xml`)).title).toBe('Feed');
+
+  const proxied = new Platform({ ...settings, PLATFORM_PROXY: `http://127.0.0.1:${upstream.port}` });
+  expect((await proxied.describe(await platform.upload('proxied'))).info.id).toBe('proxied');
+  await expect(proxied.describe(await inside.upload('hidden'))).rejects.toThrow('is a private address');
+  expect(upstream.stats.httpRequestCount).toBe(1);
+});
+
+test("a video is published without the platform's Chinese or word times when those cannot be had", async () => {
+  const url = await platform.upload('extras', { captions: { en: CAPTIONS.english, zh: '<html></html>' } });
+  platform.serve('/captions/extras/en-orig', status(429));
+  expect((await addUrl(url)).status).toBe('published');
 });

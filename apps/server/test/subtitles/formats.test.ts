@@ -191,6 +191,28 @@ describe('encodings', () => {
     },
   );
 
+  test.each(['不错。', '快! 行动起来! 快快快!', '对，你也是, 快点！'])(
+    'S4: GBK as short as %s is read or refused, never garbled',
+    async (text) => {
+      const result = await linesOf(english, iconv.encode(srt([0, 2000, text]), 'gbk')).catch(
+        (error) => error,
+      );
+      if (result instanceof Error) expect(result.message).toContain('UTF-8');
+      else expect(result[0].textZh).toBe(text);
+    },
+  );
+
+  test.each(['We met at the café.', 'I don’t think that it is.'])(
+    'UTF-8 with one special character is read: %s',
+    async (text) => {
+      expect(await englishOf(srt([0, 2000, text]))).toEqual([text]);
+    },
+  );
+
+  test('UTF-8 with only two Chinese characters is read', async () => {
+    expect((await linesOf(english, srt([0, 2000, '很好'])))[0].textZh).toBe('很好');
+  });
+
   test('S4: text that was garbled before it reached us is refused', async () => {
     const garbled = iconv.decode(iconv.encode(srt([0, 900, 'Hello\n你好世界']), 'gbk'), 'latin1');
     await expect(linesOf(garbled)).rejects.toThrow('garbled: save the file as UTF-8');
@@ -208,6 +230,7 @@ test.each([
   [srt([0, 900, 'word '.repeat(300)]), 'limit of 1000 characters'],
   [srt([0, 900, '你好，世界。']), 'no English'],
   [srt([0, 900, 'Привет, мир.']), 'no English'],
+  [srt([0, 900, 'a\n'.repeat(2_000_000)]), 'limit of 200000 words'],
   [Buffer.alloc(MAX_SUBTITLE_BYTES + 1), 'limit of 20 MB'],
 ])('a file that cannot be imported gets one line with the cause (%#)', async (content, cause) => {
   await expect(linesOf(content)).rejects.toThrow(new RegExp(`^Cannot import sample: .*${cause}.*$`));

@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
-const text = z.string().nullish().catch(undefined);
+const text = z
+  .string()
+  .transform((value) => value.replace(/\p{Cc}/gu, ' ').slice(0, 2000))
+  .nullish()
+  .catch(undefined);
 const number = z.number().nullish().catch(undefined);
 const tracks = z
   .record(z.string(), z.array(z.object({ ext: text })))

@@ -2,7 +2,7 @@ import { parse, type ParsedASSEvent } from 'ass-compiler';
 import { toRows, type Cue, type Word } from '../cue';
 import { SubtitleError } from '../error';
 
-const MAX_ROW_LENGTH = 10_000;
+const MAX_ROW_LENGTH = 4000;
 
 export function isAss(text: string): boolean {
   return /^[ \t]*\[(?:Script Info|Events)\]/im.test(text);
