@@ -1,0 +1,59 @@
+import { sql } from 'drizzle-orm';
+import { beforeAll, expect, test } from 'vitest';
+import { createStorage } from '../support/dataFolder';
+import { spawnServer } from '../support/program';
+import { startTestServer } from '../support/server';
+import { bareRecord } from '../vocabulary/support';
+
+let server, learner;
+beforeAll(async () => {
+  server = await startTestServer();
+  learner = await server.signIn();
+  return server.stop;
+});
+
+test('a body past the limit is refused', async () => {
+  const { status, body } = await learner.put('/progress', { contentId: 'x'.repeat(1_100_000) });
+  expect([status, body.error.code]).toEqual([413, 'too_large']);
+});
+
+test('a batch past the limit is refused by name', async () => {
+  const changes = Array.from({ length: 1001 }, (_, day) => ({ key: `active:${day}`, value: true, stamp: 1 }));
+  expect((await learner.post('/activity/sync', { changes, digest: '' })).body.error.message).toMatch(
+    /^changes: .*1000/,
+  );
+});
+
+test('broken JSON, a broken address and an unknown address each get the error shape', async () => {
+  const headers = { 'content-type': 'application/json' };
+  const replies = await Promise.all([
+    fetch(`${server.url}/auth/email`, { method: 'POST', headers, body: '{"email":' }),
+    fetch(`${server.url}/speech/%E0%A4%A`),
+    fetch(`${server.url}/nowhere`),
+  ]);
+  expect(replies.map(({ status }) => status)).toEqual([400, 400, 404]);
+  for (const reply of replies) {
+    expect(await reply.json()).toEqual({ error: { code: expect.any(String), message: expect.any(String) } });
+  }
+});
+
+test('the fullest log holds no token, note, search or signature, even of a query that failed', async () => {
+  const { env, remove } = await createStorage();
+  const setUp = await startTestServer(env);
+  await setUp.context.db.execute(sql`alter table vocab_entries add constraint always_fails check (false)`);
+  await setUp.stop();
+  const logging = await spawnServer({ ...env, STARTER_LIBRARY: 'false', LOG_LEVEL: 'info' });
+  const writer = await logging.signIn();
+  await writer.get('/videos?q=private-search');
+  await writer.get('/media/a.mp3?expires=1&signature=private-signature');
+  const failed = await writer.post('/vocab/sync', {
+    changes: [bareRecord('thrive', { note: 'private-note' })],
+  });
+  const { stderr: log } = await logging.stop();
+  await remove();
+
+  expect(failed.status).toBe(500);
+  expect(log).toContain('always_fails');
+  expect(log + JSON.stringify(failed.body)).not.toContain('private-');
+  expect(log).not.toContain(writer.token);
+}, 120_000);
