@@ -1,54 +1,87 @@
 import type { VocabEntry } from '@english-podcast/core/vocabulary/entry';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { RowSwipe } from '../../hooks/useRowSwipe';
 import { colors, space } from '../../lib/theme';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { DueLabel } from './DueLabel';
 import { StageBar } from './StageBar';
-import { SwipeToDelete } from './SwipeToDelete';
+import { SwipedRow } from './SwipedRow';
 
 interface Props {
   entry: VocabEntry;
   now: number;
+  swipe: RowSwipe;
+  isSwiped: boolean;
+  deleteLabel: string;
   onOpen(id: string): void;
-  onRemove(entry: VocabEntry, as: 'deleted'): void;
+  onDelete(id: string): void;
 }
 
-export const BookRow = memo(function BookRow({ entry, now, onOpen, onRemove }: Props) {
-  const { t } = useTranslation();
-  const remove = () => onRemove(entry, 'deleted');
+export const BookRow = memo(function BookRow({
+  entry,
+  now,
+  swipe,
+  isSwiped,
+  deleteLabel,
+  onOpen,
+  onDelete,
+}: Props) {
+  const { id, word, phonetic, gloss, stage, dueAt } = entry;
+  const content = (
+    <>
+      <View style={styles.words}>
+        <Text variant="title" numberOfLines={1} testID="book-word">
+          {word}
+          <Text variant="small" color={colors.muted}>
+            {phonetic && `  /${phonetic}/`}
+          </Text>
+        </Text>
+        <Text variant="small" color={colors.muted} numberOfLines={1}>
+          {gloss}
+        </Text>
+      </View>
+      <View style={styles.schedule}>
+        <DueLabel dueAt={dueAt} now={now} />
+        <StageBar stage={stage} />
+      </View>
+    </>
+  );
+
+  function noteTouch(): false {
+    swipe.touch(id);
+    return false;
+  }
+
   return (
-    <SwipeToDelete id={entry.id} label={t('book.deleteWord', { word: entry.word })} onDelete={remove}>
+    <View onStartShouldSetResponderCapture={noteTouch} style={styles.frame}>
       <Touchable
         testID="book-row"
-        onPress={() => onOpen(entry.id)}
-        accessibilityActions={[{ name: 'delete', label: t('book.delete') }]}
-        onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && remove()}
+        onPress={() => {
+          swipe.close();
+          onOpen(id);
+        }}
+        accessibilityActions={[{ name: 'delete', label: deleteLabel }]}
+        onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && onDelete(id)}
         style={styles.row}
       >
-        <View style={styles.words}>
-          <Text variant="title" numberOfLines={1} testID="book-word">
-            {entry.word}
-            <Text variant="small" color={colors.muted}>
-              {entry.phonetic && `  /${entry.phonetic}/`}
-            </Text>
-          </Text>
-          <Text variant="small" color={colors.muted} numberOfLines={1}>
-            {entry.gloss}
-          </Text>
-        </View>
-        <View style={styles.schedule}>
-          <StageBar stage={entry.stage} />
-          <DueLabel dueAt={entry.dueAt} now={now} />
-        </View>
+        {content}
       </Touchable>
-    </SwipeToDelete>
+      {isSwiped && (
+        <SwipedRow word={word} swipe={swipe} onDelete={() => onDelete(id)}>
+          <View style={styles.row}>{content}</View>
+        </SwipedRow>
+      )}
+    </View>
   );
 });
 
+/** Without it, a browser takes a sideways drag for its own. Phones ignore it. */
+const VERTICAL_PANS_ONLY = { touchAction: 'pan-y' };
+
 const styles = StyleSheet.create({
+  frame: { backgroundColor: colors.card, ...VERTICAL_PANS_ONLY },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -60,5 +93,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   words: { flex: 1 },
-  schedule: { alignItems: 'flex-end', gap: 6 },
+  schedule: { alignItems: 'flex-end', gap: space.sm },
 });

@@ -1,13 +1,12 @@
-import { PROGRESS_FILTERS } from '@english-podcast/core/vocabulary/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { BookView } from '../../hooks/useBookView';
 import { colors, space, TOUCH_TARGET } from '../../lib/theme';
-import { Chip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
 import { TextField } from '../ui/TextField';
 import { ArrangeSheet } from './ArrangeSheet';
+import { FilterChips } from './FilterChips';
 
 export function BookToolbar({ view }: { view: BookView }) {
   const { t } = useTranslation();
@@ -48,37 +47,7 @@ export function BookToolbar({ view }: { view: BookView }) {
           onPress={() => setArranging(true)}
         />
       </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
-        {tag && (
-          <Chip
-            selected
-            icon="close"
-            label={t(`book.tags.${tag}`)}
-            onPress={() => setFilter({ ...filter, tag: undefined })}
-          />
-        )}
-        {source && (
-          <Chip
-            selected
-            icon="close"
-            label={t(`book.sources.${source}`)}
-            onPress={() => setFilter({ ...filter, source: undefined })}
-          />
-        )}
-        {[undefined, ...PROGRESS_FILTERS].map((progress) => (
-          <Chip
-            key={progress ?? 'all'}
-            label={progress ? t(`book.progress.${progress}`) : t('book.all')}
-            selected={filter.progress === progress}
-            onPress={() => setFilter({ ...filter, progress })}
-          />
-        ))}
-      </ScrollView>
+      <FilterChips filter={filter} onChange={setFilter} />
       {isArranging && <ArrangeSheet view={view} onClose={() => setArranging(false)} />}
     </View>
   );
@@ -102,5 +71,4 @@ const styles = StyleSheet.create({
   search: { flex: 1 },
   input: { minHeight: TOUCH_TARGET, paddingVertical: space.sm, paddingRight: space.lg },
   clear: { position: 'absolute', top: 0, right: 0, bottom: 0 },
-  chips: { gap: space.sm, paddingHorizontal: space.md },
 });

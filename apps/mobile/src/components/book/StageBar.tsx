@@ -1,30 +1,25 @@
 import { LAST_STAGE, MASTERED_STAGE } from '@english-podcast/core/vocabulary/schedule';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius } from '../../lib/theme';
 
-const STEPS = Array.from({ length: LAST_STAGE }, (_, index) => index + 1);
+const STEP = 6;
 
-/** One rising bar for each stage reached. */
-export function StageBar({ stage }: { stage: number }) {
+/** Fills as a word climbs the stages, and turns green once it is mastered. */
+export const StageBar = memo(function StageBar({ stage }: { stage: number }) {
   const { t } = useTranslation();
-  const reached = stage >= MASTERED_STAGE ? colors.success : colors.primary;
   return (
-    <View role="img" aria-label={t('book.stage', { stage, last: LAST_STAGE })} style={styles.bars}>
-      {STEPS.map((step) => (
-        <View
-          key={step}
-          style={[
-            styles.bar,
-            { height: 3 + 2 * step, backgroundColor: step <= stage ? reached : colors.border },
-          ]}
-        />
-      ))}
+    <View role="img" aria-label={t('book.stage', { stage, last: LAST_STAGE })} style={styles.track}>
+      <View
+        style={[styles.fill, stage >= MASTERED_STAGE && styles.mastered, { width: STEP * (stage + 1) }]}
+      />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
-  bar: { width: 4, borderRadius: radius.xs },
+  track: { width: STEP * (LAST_STAGE + 1), backgroundColor: colors.border, borderRadius: radius.pill },
+  fill: { height: STEP, backgroundColor: colors.primary, borderRadius: radius.pill },
+  mastered: { backgroundColor: colors.success },
 });

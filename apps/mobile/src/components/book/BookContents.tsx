@@ -1,0 +1,50 @@
+import type { VocabEntry } from '@english-podcast/core/vocabulary/entry';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useBookCounts, useDayTime } from '../../hooks/useBook';
+import { useBookView } from '../../hooks/useBookView';
+import { colors, space } from '../../lib/theme';
+import { Button } from '../ui/Button';
+import { BookList } from './BookList';
+import { BookToolbar } from './BookToolbar';
+import { NoMatch } from './NoMatch';
+
+interface Props {
+  words: readonly VocabEntry[];
+  onOpen(id: string): void;
+  onAdd(word: string): void;
+}
+
+export function BookContents({ words, onOpen, onAdd }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useDayTime();
+  const due = useBookCounts()?.due ?? 0;
+  const view = useBookView(words, now);
+  const { entries, query, order, filter } = view;
+  return (
+    <>
+      <BookToolbar view={view} />
+      {entries.length > 0 ? (
+        <BookList entries={entries} now={now} view={JSON.stringify([query, order, filter])} onOpen={onOpen} />
+      ) : (
+        <NoMatch view={view} onAdd={onAdd} />
+      )}
+      {due > 0 && query === '' && (
+        <View style={styles.review}>
+          <Button label={t('book.review', { count: due })} onPress={() => navigation.navigate('Review')} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  review: {
+    paddingVertical: space.row,
+    paddingHorizontal: space.md,
+    borderTopColor: colors.border,
+    borderTopWidth: 1,
+  },
+});
