@@ -52,6 +52,7 @@ CREATE TABLE "video_profiles" (
 --> statement-breakpoint
 CREATE TABLE "video_terms" (
 	"video_id" text PRIMARY KEY NOT NULL,
+	"picked_at" timestamp (3) with time zone NOT NULL,
 	"in_title" integer[] NOT NULL,
 	"in_transcript" integer[] NOT NULL
 );

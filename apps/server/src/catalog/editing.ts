@@ -33,10 +33,10 @@ export function editVideo(db: Database, id: string, edit: VideoEdit): Promise<Vi
       .where(eq(videos.id, id))
       .returning();
     const video = requireVideo(rows[0]);
-    if (edit.title !== undefined || edit.titleZh !== undefined) {
+    if (edit.title !== undefined || edit.titleZh !== undefined || edit.curatedAt) {
       await transaction
         .update(videoTerms)
-        .set({ inTitle: titleTerms(video) })
+        .set({ pickedAt: video.curatedAt, inTitle: titleTerms(video) })
         .where(eq(videoTerms.videoId, id));
     }
     return video;

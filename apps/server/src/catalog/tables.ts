@@ -98,6 +98,8 @@ export const videoTerms = pgTable(
   'video_terms',
   {
     videoId: videoColumn().primaryKey(),
+    /** A copy of the video's, so that a search can order its matches before it reads any video. */
+    pickedAt: moment('picked_at'),
     inTitle: integer('in_title').array().notNull(),
     inTranscript: integer('in_transcript').array().notNull(),
   },

@@ -42,7 +42,12 @@ export async function writeTrack(db: Database, video: VideoRow, lines: SubtitleL
   await db.insert(videoProfiles).values({ videoId, profile: packProfile(lines) });
   await db
     .insert(videoTerms)
-    .values({ videoId, inTitle: titleTerms(video), inTranscript: transcriptTerms(lines) });
+    .values({
+      videoId,
+      pickedAt: video.curatedAt,
+      inTitle: titleTerms(video),
+      inTranscript: transcriptTerms(lines),
+    });
 }
 
 type StoredLine = Pick<SubtitleLine, 'index' | 'startMs' | 'endMs' | 'textEn' | 'textZh' | 'zhByMachine'>;

@@ -7,7 +7,7 @@ import type { Search } from './query';
 export const TIERS = { title: 2, together: 1, apart: 0 };
 
 function holdingAll(column: SQL, terms: number[], tier: number): SQL {
-  return sql`select video_id, ${tier}::int as tier from video_terms where ${column} @> ${sql.param(terms)}::int[]`;
+  return sql`select video_id, picked_at, ${tier}::int as tier from video_terms where ${column} @> ${sql.param(terms)}::int[]`;
 }
 
 /** Videos whose index entry fits a search: title matches first, each tier in the editors' order. */
@@ -25,7 +25,7 @@ export function matches(
   );
   if (search.titleTerms) lookUps.push(holdingAll(sql`in_title`, search.titleTerms, TIERS.title));
   const isLater = after
-    ? sql`(tier, curated_at, id) < (${after.tier}, ${new Date(after.pickedAt).toISOString()}, ${after.id})`
+    ? sql`(max(tier), picked_at, video_id) < (${after.tier}, ${new Date(after.pickedAt).toISOString()}, ${after.id})`
     : sql`true`;
 
   return db.transaction(async (transaction) => {
@@ -37,10 +37,11 @@ export function matches(
       transaction,
       sql`with found as materialized (${sql.join(lookUps, sql` union all `)})
           select tier, ${CANDIDATE_COLUMNS}
-          from (select video_id, max(tier) as tier from found group by video_id) as best
-          join videos on id = video_id
-          where ${conditions} and ${isLater}
-          order by tier desc, curated_at desc, id desc limit ${limit}`,
+          from (
+            select max(tier) as tier, picked_at, video_id from found group by picked_at, video_id having ${isLater}
+            order by 1 desc, picked_at desc, video_id desc
+          ) as best, lateral (select id, version, curated_at from videos where id = video_id and ${conditions} limit 1) as video
+          order by tier desc, picked_at desc, video_id desc limit ${limit}`,
     );
   });
 }
