@@ -169,3 +169,51 @@ test('the book is searched, sorted and filtered', async ({ page, startAs }) => {
   await button(page, 'Clear filters').click();
   await expectList(['calm', 'choose', 'persist']);
 });
+
+test('two browser tabs take turns with the book, and neither erases the other’s unsynced edit', async ({
+  page,
+  context,
+  server,
+  startAs,
+}) => {
+  await startAs({ prepare: (account) => giveBook(account, THREE_WORDS) });
+  await openBook(page);
+  await expect(bookRow(page, 'calm')).toBeVisible();
+  await context.route('**/vocab/sync', (route) => route.abort());
+  const other = await context.newPage();
+  await other.goto(server.url);
+  await openBook(other);
+  await swipeLeft(other, 'calm', 300);
+  await expect(bookRow(other, 'calm')).toBeHidden();
+
+  await page.bringToFront();
+  await button(page, 'Use it here').click();
+  await swipeLeft(page, 'choose', 300);
+  await expect(shown(page, '1 word · 2 to sync')).toBeVisible();
+});
+
+test('a long book scrolls to its last word, and a row that is reused is not left open', async ({
+  page,
+  startAs,
+}) => {
+  await startAs({
+    pro: true,
+    prepare: (account) => giveBook(account, { ...numberedWords(300), calm: THREE_WORDS.calm }),
+  });
+  await openBook(page);
+  await swipeLeft(page, 'word0', 120);
+  await expect(button(page, 'Delete word0')).toBeVisible();
+  await expect(async () => {
+    await page.getByTestId('book-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
+    await expect(bookRow(page, 'calm')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await expect(button(page, /^Delete /)).toHaveCount(0);
+});
+
+test('a word is deleted without a swipe from its sheet', async ({ page, startAs }) => {
+  const learner = await startAs({ prepare: (account) => giveBook(account, THREE_WORDS) });
+  await openBook(page);
+  await bookRow(page, 'calm').press('Enter');
+  await button(page, 'Delete').click();
+  await expect.poll(() => wordsOnServer(learner)).toEqual(['choose', 'persist']);
+});

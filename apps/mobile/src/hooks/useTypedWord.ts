@@ -2,10 +2,9 @@ import { wordKey } from '@english-podcast/core/text/tokens';
 import { isSavableWord } from '@english-podcast/core/vocabulary/add';
 import type { LookUpResponse } from '@english-podcast/core/wire/dictionary';
 import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 import { api } from '../lib/api';
+import { useSettled } from './useSettled';
 
-const PAUSE_MS = 250;
 const LOOK_UP_TIMEOUT_MS = 6000;
 
 function lookUpQuery(word: string) {
@@ -28,12 +27,7 @@ function lookUpQuery(word: string) {
 export function useTypedWord(text: string) {
   const queryClient = useQueryClient();
   const word = wordKey(text);
-  const [pausedAt, setPausedAt] = useState(word);
-  useEffect(() => {
-    const timer = setTimeout(() => setPausedAt(word), PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [word]);
-
+  const pausedAt = useSettled(word);
   const { data } = useQuery({ ...lookUpQuery(word), enabled: word === pausedAt && isSavableWord(word) });
   return { entry: data, lookUpNow: () => queryClient.fetchQuery(lookUpQuery(word)).catch(() => undefined) };
 }

@@ -1,13 +1,14 @@
 import type { AddResult, BookActions } from '@english-podcast/core/vocabulary/actions';
 import type { AddMode } from '@english-podcast/core/vocabulary/add';
 import type { Book } from '@english-podcast/core/vocabulary/book';
-import { type BookSummary, countsFromSummary } from '@english-podcast/core/vocabulary/counts';
+import { type BookSummary, countsFromSummary, summarise } from '@english-podcast/core/vocabulary/counts';
 import type { WordDraft } from '@english-podcast/core/vocabulary/draft';
 import type { VocabEntry } from '@english-podcast/core/vocabulary/entry';
 import { readSummary, StoredBook } from '@english-podcast/core/vocabulary/storedBook';
 import { create } from 'zustand';
 import { userStorage } from '../lib/storage';
 import { type BookHealth, BookSession } from '../services/bookSession';
+import { becomeSoleWriter } from '../services/soleWriter';
 import { getIsPro } from './entitlement';
 
 /** Home draws from the summary, and gets this long to itself before the whole book is parsed. */
@@ -25,6 +26,8 @@ interface VocabularyState extends BookHealth {
   unsyncedCount: number;
   /** False until this device has heard from the server, which may hold words that it has not seen. */
   hasSynced: boolean;
+  /** Another browser tab has taken the book over. `loadBook` takes it back. */
+  isInOtherTab: boolean;
 }
 
 export const useVocabulary = create<VocabularyState>(() => ({
@@ -32,6 +35,7 @@ export const useVocabulary = create<VocabularyState>(() => ({
   words: [],
   unsyncedCount: 0,
   hasSynced: false,
+  isInOtherTab: false,
   cannotSave: false,
   isDamaged: false,
   lastSyncFailed: false,
@@ -41,6 +45,8 @@ interface OpenBook {
   userId: string;
   timer?: ReturnType<typeof setTimeout>;
   loading?: Promise<void>;
+  /** Identifies the latest claim to write: a retry takes over from this tab's own earlier one. */
+  claim?: object;
   session?: BookSession;
 }
 
@@ -58,8 +64,19 @@ function viewOf(book: Book) {
   };
 }
 
+/** Two tabs that each wrote their own copy of a page would erase each other's unsynced words. */
+function yieldToOtherTab({ userId }: OpenBook): void {
+  const { book, summary: stored } = useVocabulary.getState();
+  const summary = book ? summarise(book.live(), Date.now()) : stored;
+  closeVocabulary();
+  open = { userId };
+  useVocabulary.setState({ summary, isInOtherTab: true });
+}
+
 async function read(target: OpenBook): Promise<void> {
-  useVocabulary.setState({ status: 'loading' });
+  useVocabulary.setState({ status: 'loading', isInOtherTab: false });
+  const claim = (target.claim = {});
+  becomeSoleWriter(`vocabulary/${target.userId}`, () => open?.claim === claim && yieldToOtherTab(target));
   await lastClose;
   const stored = await StoredBook.open(target.userId, storageOf(target.userId)).catch(() => undefined);
   if (open !== target) return;

@@ -5,7 +5,12 @@ import { EmptyState, LoadingState } from '../ui/StateView';
 /** What a screen shows in place of the book while it is being read, or when it cannot be. */
 export function BookNotReady() {
   const { t } = useTranslation();
-  if (useVocabulary(({ status }) => status !== 'unreadable')) return <LoadingState />;
+  const status = useVocabulary((state) => (state.isInOtherTab ? 'inOtherTab' : state.status));
+  if (status === 'inOtherTab') {
+    const action = { label: t('book.otherTab.action'), onPress: () => void loadBook() };
+    return <EmptyState icon="browsers-outline" title={t('book.otherTab.title')} action={action} />;
+  }
+  if (status !== 'unreadable') return <LoadingState />;
   return (
     <EmptyState
       icon="warning-outline"
