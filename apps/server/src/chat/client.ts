@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Settings } from '../settings';
 
-export interface ChatSettings {
+interface ChatSettings {
   /** The server's base address, such as http://127.0.0.1:11434/v1. */
   url: string;
   model: string;
@@ -24,7 +24,7 @@ export interface ChatClient {
   complete(messages: ChatMessage[], options?: ChatOptions): Promise<string>;
 }
 
-export class ChatError extends Error {}
+class ChatError extends Error {}
 
 const DEFAULT_TIMEOUT_MS = 120_000;
 const REASONING = /^\s*<think>[\s\S]*?<\/think>/;
@@ -36,7 +36,7 @@ const answerSchema = z.object({
 });
 
 /** A client for a chat-completions server that the operator runs, such as llama.cpp or Ollama. */
-export function createChatClient({ url, model, apiKey }: ChatSettings): ChatClient {
+function createChatClient({ url, model, apiKey }: ChatSettings): ChatClient {
   return {
     async complete(messages, { json, temperature, signal, timeoutMs = DEFAULT_TIMEOUT_MS } = {}) {
       const response = await fetch(`${url.replace(/\/+$/, '')}/chat/completions`, {

@@ -29,7 +29,7 @@ const probeSchema = z.object({
   ),
 });
 
-export interface Recording {
+interface Recording {
   path: string;
   durationSec: number;
   hasPicture: boolean;

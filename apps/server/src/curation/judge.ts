@@ -12,7 +12,7 @@ import type { VideoFacts } from './schemas';
 import type { Candidate } from './tables';
 import { inWorkFolder } from './workFolder';
 
-export type Verdict = Pick<Candidate, 'status' | 'reason'> &
+type Verdict = Pick<Candidate, 'status' | 'reason'> &
   Partial<Pick<Candidate, 'title' | 'channel' | 'licence' | 'facts'>>;
 
 /** Looks at one upload, asking the platform no more than the verdict needs. A deferred one is looked at again. */

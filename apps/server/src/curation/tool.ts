@@ -3,7 +3,7 @@ import { basename } from 'node:path';
 import { createInterface } from 'node:readline';
 import { SupplyError } from './errors';
 
-export interface ToolOptions {
+interface ToolOptions {
   silenceSeconds: number;
   signal?: AbortSignal;
   /** Takes the output line by line, instead of its being returned. */

@@ -7,7 +7,7 @@ import { join } from 'node:path';
 import { packagePath } from '../../src/paths';
 import { CAPTIONS, ffmpeg, makeRecording } from './recordings';
 
-export const OPEN_LICENCE = 'Creative Commons Attribution license (reuse allowed)';
+const OPEN_LICENCE = 'Creative Commons Attribution license (reuse allowed)';
 
 type Answer = object | string | Buffer | ((response: ServerResponse) => void);
 
