@@ -29,8 +29,11 @@ export function usePodcastPlayback({ episode, uri, isDownloaded }: PodcastSource
   // A refresh brings the same audio under a new signature, which is no reason to interrupt it.
   const shouldSwitch = uri !== held.uri && (hasFailed || isDownloaded !== held.isDownloaded);
   useEffect(() => {
-    if (shouldSwitch) hold({ uri, isDownloaded, autoplay: hasFailed || Boolean(playback?.state.isPlaying) });
-  }, [shouldSwitch, uri, isDownloaded, hasFailed, playback]);
+    if (!shouldSwitch) return;
+    // A phone's player is not playing while it buffers or after it fails, though nobody paused it.
+    const isPaused = playback?.state.status === 'ready' && !playback.state.isPlaying;
+    hold({ uri, isDownloaded, autoplay: !isPaused });
+  }, [shouldSwitch, uri, isDownloaded, playback]);
 
   return { ...playing, hasFailed };
 }
