@@ -66,7 +66,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['apps/mobile/test/**', 'apps/mobile/*.js'],
+    files: ['apps/mobile/test/**', 'apps/mobile/*.js', 'apps/mobile/config/*.js'],
     languageOptions: { globals: globals.jest },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

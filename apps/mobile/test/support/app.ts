@@ -19,23 +19,26 @@ export async function settle(action?: () => unknown, ms = SETTLE_MS) {
     await library.act(() => jest.advanceTimersByTimeAsync(STEP_MS));
 }
 
+export function startClock(now: Date | number) {
+  jest.useFakeTimers({ now, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+}
+
 export function quit() {
   library?.cleanup();
   library = undefined;
-  // Clearing the timers also winds the clock back.
-  const now = Date.now();
-  jest.clearAllTimers();
-  jest.setSystemTime(now);
   phone.listeners.clear();
 }
 
 /** Starts the real app as a new process would: all that it remembers is what `phone` holds. */
 export async function launch() {
+  const now = Date.now();
   quit();
   jest.resetModules();
   installStandIns();
   library = require('@testing-library/react-native/pure');
   require('@testing-library/react-native/build/matchers/extend-expect');
+  // This drops the last launch's timers. It comes last, as loading the library puts the clock back to the real time.
+  startClock(now);
   require('../../src/lib/api').api.defaults.adapter = fakeAdapter;
   library.render(require('react').createElement(require('../../src/App').App));
   await settle();

@@ -22,7 +22,7 @@ export function StatTile({ value, label, tone, symbol, onPress, testID }: Props)
     <>
       <View style={styles.figure}>
         {symbol}
-        <Text variant="heading" color={strong} testID={testID}>
+        <Text variant="heading" color={strong} maxFontSizeMultiplier={1.3} testID={testID}>
           {value ?? '–'}
         </Text>
       </View>
