@@ -54,7 +54,11 @@ export function annotate(textEn: string, textZh?: string): Token[] {
   });
 
   for (const { phrase, members } of findPhrases(tagged)) {
-    for (const token of members.flatMap((index) => tokens[index] ?? [])) token.phrase = phrase;
+    const sense = chooseSense(findRecord(phrase)?.senses ?? [], undefined, textZh);
+    for (const token of members.flatMap((index) => tokens[index] ?? [])) {
+      token.phrase = phrase;
+      if (sense > 0) token.phraseSense = sense;
+    }
   }
   return tokens;
 }

@@ -1,8 +1,8 @@
 import { HARDEST_BAND } from '@english-podcast/core/levels';
 import type { Example, KeyWord, Token } from '@english-podcast/core/wire/subtitles';
+import { spokenPhrase } from '@english-podcast/core/words/phrase';
 import { entryOf } from '../dictionary/lookUp';
 import { UNRANKED, type WordRecord } from '../dictionary/record';
-import { chooseSense } from '../dictionary/senses';
 import { findRecord } from '../dictionary/store';
 
 interface Line {
@@ -26,21 +26,9 @@ interface Candidate {
 
 const IDEAL_EXAMPLE_WORDS = 11;
 const MAX_EXAMPLE_LENGTH = 2000;
-const MAX_PHRASE_WORDS = 10;
 const TEACHABLE_POS = new Set(['n.', 'v.', 'adj.', 'adv.', 'phr.']);
 /** Commoner words than this are not worth a card even for a beginner. */
 const EVERYDAY_RANK = 1200;
-
-function phraseUse(line: Line, phrase: string, at: number): Use {
-  const nearby = line.tokens.slice(at, at + MAX_PHRASE_WORDS).filter((token) => token.phrase === phrase);
-  const members = nearby.slice(0, phrase.replace(/ some(one|thing)(?!')/g, '').split(' ').length);
-  const last = members.at(-1);
-  return {
-    line,
-    form: line.textEn.slice(members[0]?.start, last && last.start + last.text.length),
-    sense: chooseSense(findRecord(phrase)?.senses ?? [], undefined, line.textZh ?? undefined) || undefined,
-  };
-}
 
 function isTeachable({ key, senses, rank }: WordRecord): boolean {
   const isContraction = /^\S*'\S*$/.test(key);
@@ -58,11 +46,14 @@ function collectCandidates(lines: readonly Line[]): Candidate[] {
   const uses = new Map<string, Use[]>();
   const add = (key: string, use: Use) => uses.get(key)?.push(use) ?? uses.set(key, [use]);
   for (const line of lines.filter(({ textEn }) => textEn.length <= MAX_EXAMPLE_LENGTH)) {
-    line.tokens.forEach(({ text, lemma, sense, phrase, isName }, at) => {
-      if (!lemma || isName) return;
+    for (const token of line.tokens) {
+      const { text, lemma, sense, phrase, phraseSense, isName } = token;
+      if (!lemma || isName) continue;
       if (!phrase) add(lemma, { line, form: text, sense });
-      else if (uses.get(phrase)?.at(-1)?.line !== line) add(phrase, phraseUse(line, phrase, at));
-    });
+      else if (uses.get(phrase)?.at(-1)?.line !== line) {
+        add(phrase, { line, form: spokenPhrase(line, token), sense: phraseSense });
+      }
+    }
   }
   return [...uses].flatMap(([key, found]) => {
     const record = findRecord(key);

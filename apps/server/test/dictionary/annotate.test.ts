@@ -116,3 +116,8 @@ test('any line gets one token for each spoken token, with a sense that its entry
   });
   fc.assert(property, { seed: 4, numRuns: 1000 });
 });
+
+test("the line's Chinese picks a phrase's sense", () => {
+  const { phrase, phraseSense } = tokenOf('Please take off your coat.', 'take', '请脱下外套。');
+  expect(entryOf(phrase).senses[phraseSense].zh).toBe('脱下');
+});

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { MAX_LOOK_UP_WORDS } from '../text/limits';
+import { EXAM_TAGS } from '../words/examTags';
 
-export const examTagSchema = z.enum(['zk', 'gk', 'cet4', 'cet6', 'ky', 'ielts', 'toefl', 'gre']);
+export const examTagSchema = z.enum(EXAM_TAGS);
 export type ExamTag = z.infer<typeof examTagSchema>;
 
 export const senseSchema = z.object({

@@ -19,6 +19,8 @@ export const tokenSchema = z.object({
   sense: z.int().optional(),
   /** The phrasal verb or idiom that this token is part of. */
   phrase: z.string().optional(),
+  /** As `sense`, for the phrase. */
+  phraseSense: z.int().optional(),
   /** Set on names of people, places and brands, which are not vocabulary to learn. */
   isName: z.literal(true).optional(),
 });

@@ -1,5 +1,6 @@
 import type { DictionaryEntry, Glossary } from '../wire/dictionary';
-import type { Example, KeyWord, SubtitleLine, Token } from '../wire/subtitles';
+import type { Example, KeyWord, SubtitleLine } from '../wire/subtitles';
+import { spokenPhrase } from './phrase';
 
 export interface Tapped {
   /** Its entry has no senses when the dictionary lacks the word. */
@@ -15,15 +16,6 @@ function entryIn(glossary: Glossary, key: string | null | undefined): Dictionary
 
 function emptyEntry(headword: string): DictionaryEntry {
   return { headword, phonetic: '', gloss: '', senses: [], tags: [], forms: [], band: 0 };
-}
-
-/** The phrase as spoken, with any object inside it. A line can say one phrase twice. */
-function spokenPhrase({ textEn, tokens }: SubtitleLine, token: Token, phrase: string): string {
-  const members = tokens.filter((other) => other.phrase === phrase);
-  const length = phrase.replace(/ some(one|thing)(?!')/g, '').split(' ').length;
-  const first = members.indexOf(token) - (members.indexOf(token) % length);
-  const last = members.slice(first, first + length).at(-1) ?? token;
-  return textEn.slice(members[first]?.start, last.start + last.text.length);
 }
 
 /** All that the Word sheet shows for a tap, taken from the track itself. */
@@ -44,10 +36,11 @@ export function readTap(line: SubtitleLine, tokenIndex: number, glossary: Glossa
   const phraseEntry = entryIn(glossary, token.phrase);
   return {
     word: { entry, sense: token.sense, example: exampleOf(token.text) },
-    phrase:
-      phraseEntry && token.phrase
-        ? { entry: phraseEntry, example: exampleOf(spokenPhrase(line, token, token.phrase)) }
-        : undefined,
+    phrase: phraseEntry && {
+      entry: phraseEntry,
+      sense: token.phraseSense,
+      example: exampleOf(spokenPhrase(line, token)),
+    },
     isName: token.isName ?? false,
   };
 }
