@@ -1,4 +1,5 @@
 import { splitAtForm } from '../words/sentence';
+import { familiesOf } from './meaningFamilies';
 
 export interface Glossed {
   word: string;
@@ -49,10 +50,10 @@ export function isChinese(text: string): boolean {
 function meaningUnits({ word, gloss }: Glossed): string[] {
   const text = gloss.replace(SUBJECT_LABEL, '').replace(PART_OF_SPEECH, ' ').replace(EMPTY_CHARACTERS, '');
   const english = text.toLowerCase().match(/[a-z]{3,}/g) ?? [];
-  return [...(text.match(HAN) ?? []), ...english, word.toLowerCase()];
+  return [...(text.match(HAN) ?? []).flatMap(familiesOf), ...english, word.toLowerCase()];
 }
 
-/** Chinese synonyms nearly always share a character (巨大, 庞大), so one is enough, in any of their senses. */
+/** Errs towards yes: one shared or kindred character is enough (巨大, 庞大), in any of the senses. */
 export function sharesMeaning(first: Glossed, second: Glossed): boolean {
   const units = new Set(meaningUnits(first));
   return meaningUnits(second).some((unit) => units.has(unit));

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { pickDistractors } from '../../src/review/distractors';
-import { partOfSpeech, shortMeaning } from '../../src/review/meaning';
+import { partOfSpeech, sharesMeaning, shortMeaning } from '../../src/review/meaning';
 import spareGlosses from '../../src/review/spareWords.json';
 import { anyRandom, SETTINGS } from './arbitraries';
 
@@ -73,6 +73,15 @@ test('synonyms, relatives, homophones, other forms and words of the sentence are
     }),
     SETTINGS,
   );
+});
+
+test.each([
+  ['adj. 仔细的', 'adj. 谨慎的', true],
+  ['adj. 漂亮的', 'adj. 美丽的', true],
+  ['adj. 漂亮的', 'adj. 谨慎的', false],
+  ['very large', 'large in size', true],
+])('whether %s and %s may mean the same is %s', (first, second, isShared) => {
+  expect(sharesMeaning({ word: 'one', gloss: first }, { word: 'two', gloss: second })).toBe(isShared);
 });
 
 test('words that look like the answer are preferred', () => {

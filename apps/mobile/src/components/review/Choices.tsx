@@ -17,25 +17,31 @@ interface Props {
 /** Once checked, only the right answer and a wrong pick remain, and the wrong pick says what it really is. */
 export function Choices({ choices, shows, chosen, isChecked, onReply }: Props) {
   const { t } = useTranslation();
+  const isPaired = shows === 'word' && !isChecked;
   function stateOf(choice: Choice): OptionState {
     if (isChecked) return choice.isRight ? 'right' : 'wrong';
     return choice === chosen ? 'selected' : 'idle';
   }
   return (
-    <View role="radiogroup" aria-label={t('review.choices')} style={styles.choices}>
+    <View
+      role="radiogroup"
+      aria-label={t('review.choices')}
+      style={[styles.choices, isPaired && styles.pairs]}
+    >
       {choices
         .filter((choice) => !isChecked || choice.isRight || choice === chosen)
         .map((choice) => (
-          <Option
-            key={choice.word}
-            label={stateOf(choice) === 'wrong' ? `${choice.word}  ${choice.meaning}` : choice[shows]}
-            state={stateOf(choice)}
-            disabled={isChecked}
-            onPress={() => {
-              feelSelection();
-              onReply({ choice });
-            }}
-          />
+          <View key={choice.word} style={isPaired && styles.half}>
+            <Option
+              label={stateOf(choice) === 'wrong' ? `${choice.word}  ${choice.meaning}` : choice[shows]}
+              state={stateOf(choice)}
+              disabled={isChecked}
+              onPress={() => {
+                feelSelection();
+                onReply({ choice });
+              }}
+            />
+          </View>
         ))}
     </View>
   );
@@ -59,4 +65,6 @@ export function SelfJudgement({ remembers, onReply }: { remembers?: boolean; onR
 
 const styles = StyleSheet.create({
   choices: { gap: space.sm },
+  pairs: { flexDirection: 'row', flexWrap: 'wrap' },
+  half: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
 });

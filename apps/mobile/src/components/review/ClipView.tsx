@@ -1,7 +1,7 @@
 import type { Clip } from '@english-podcast/core/words/clip';
 import { VideoView } from 'expo-video';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useClip } from '../../hooks/useClip';
 import { colors, radius, space } from '../../lib/theme';
 import { stopSound } from '../../services/sound';
@@ -9,15 +9,19 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+/** Leaves a small phone room for the sentence and its answers. */
+const MAX_SHARE_OF_SCREEN = 0.23;
+
 export function ClipView({ clip, onUnavailable }: { clip: Clip; onUnavailable(): void }) {
   const { t } = useTranslation();
   const { clipPlayer, status } = useClip(clip, onUnavailable);
+  const maxHeight = useWindowDimensions().height * MAX_SHARE_OF_SCREEN;
   const replay = () => {
     stopSound();
     clipPlayer?.play();
   };
   return (
-    <View style={styles.stage}>
+    <View style={[styles.stage, { maxHeight }]}>
       {clipPlayer && (
         <VideoView player={clipPlayer.player} nativeControls={false} playsInline style={styles.video} />
       )}

@@ -9,7 +9,7 @@ import { useBook } from '../../hooks/useBook';
 import { useDayWords } from '../../hooks/useDayWords';
 import { colors, space } from '../../lib/theme';
 import { StageBar } from '../book/StageBar';
-import { Banner } from '../ui/Banner';
+import { BadgesEarned } from '../practice/BadgesEarned';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon, IconTile } from '../ui/Icon';
@@ -41,14 +41,7 @@ export function ReviewResult({ batch, badges }: { batch: Batch; badges: BadgeCod
           {t(batch.mode === 'due' ? 'review.rightFirstTime' : 'review.earlyHint')}
         </Text>
       </Card>
-      {badges.map((code) => (
-        <Banner
-          key={code}
-          tone="amber"
-          icon="trophy"
-          message={t('review.badge', { name: t(`common.badges.${code}`) })}
-        />
-      ))}
+      <BadgesEarned badges={badges} />
       <Card>
         <Text role="heading" variant="title">
           {t('review.whenTheyReturn')}

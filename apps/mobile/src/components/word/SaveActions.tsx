@@ -44,7 +44,7 @@ export function SaveActions({ draft, onSaved, onClose }: Props) {
 
   function markKnown() {
     const removal = useVocabulary.getState().actions?.markKnown(draft);
-    if (!removal) return;
+    if (!removal) return showToast({ message: t('common.unreadable.title') });
     const undo = { label: t('common.undo'), onPress: removal.undo };
     showToast({ message: t('book.removed.known', { word: draft.word }), actions: [undo] });
     onClose();

@@ -1,4 +1,5 @@
 import type { ExamTag } from '@english-podcast/core/wire/dictionary';
+import { EXAM_TAGS } from '@english-podcast/core/words/examTags';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../lib/theme';
@@ -12,7 +13,7 @@ export function WordFacts({ tags, forms }: { tags: ExamTag[]; forms: string[] })
     <>
       {tags.length > 0 && (
         <View style={styles.tags}>
-          {tags.map((tag) => (
+          {EXAM_TAGS.filter((tag) => tags.includes(tag)).map((tag) => (
             <Pill key={tag} tone="indigo" label={t(`book.tags.${tag}`)} />
           ))}
         </View>

@@ -17,8 +17,8 @@ export const word = bilingual(
     sentenceAdded: 'Added this sentence to “{{word}}”.',
     capture: {
       title: 'Added for you',
-      added_one: '{{count}} word added to your book, for review tomorrow',
-      added_other: '{{count}} words added to your book, for review tomorrow',
+      added_one: '{{count}} word added to your book',
+      added_other: '{{count}} words added to your book',
       capped_one: '{{count}} word was left out: the free book holds {{cap}}.',
       capped_other: '{{count}} words were left out: the free book holds {{cap}}.',
       see: 'See words',
