@@ -16,7 +16,7 @@ export function runProgram(args: string[], env: Record<string, string> = {}) {
 
 /** `english-podcast serve` as its own process. Resolves once it prints its address. */
 export async function spawnServer(env: Record<string, string>) {
-  const child = runProgram(['serve'], { PORT: '0', SPEECH: 'false', ...env });
+  const child = runProgram(['serve'], { PORT: '0', SPEECH: 'false', TRANSLATION_MODEL: 'off', ...env });
   const printed: string[] = [];
   const url = await new Promise<string>((resolve, reject) => {
     createInterface(child.stdout).on('line', (line) => {

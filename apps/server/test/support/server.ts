@@ -12,6 +12,7 @@ export async function startTestServer(env: Record<string, string> = {}) {
     PORT: '0',
     STARTER_LIBRARY: 'false',
     SPEECH: 'false',
+    TRANSLATION_MODEL: 'off',
     ...storage?.env,
     ...env,
   });
