@@ -1,8 +1,6 @@
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
-import { createVideoPlayer, type VideoPlayer } from 'expo-video';
-
-let player: VideoPlayer | undefined;
+import { createVideoPlayer } from 'expo-video';
 
 /** iOS tells a file's type from its name. */
 function extensionOf(url: string): string {
@@ -26,25 +24,27 @@ export async function fetchAudio(url: string): Promise<string> {
 let finishCurrent: (() => void) | undefined;
 
 export function stopAudio(): void {
-  player?.pause();
   finishCurrent?.();
 }
 
-/** Resolves when the sound ends or is stopped. */
+/** Resolves when the sound ends or is stopped. Each has its own player: iOS swaps a player's source late. */
 export function playAudio(uri: string): Promise<void> {
-  const current = (player ??= createVideoPlayer(null));
-  current.audioMixingMode = 'duckOthers';
+  const player = createVideoPlayer(uri);
+  player.audioMixingMode = 'duckOthers';
   return new Promise((resolve, reject) => {
     const listening = [
-      current.addListener('playToEnd', () => current.currentTime > 0 && finish()),
-      current.addListener('statusChange', ({ error }) => error && finish(new Error(error.message))),
+      player.addListener('playToEnd', () => finish()),
+      player.addListener('statusChange', ({ error }) => error && finish(new Error(error.message))),
     ];
-    function finish(error?: unknown): void {
+    function finish(error?: Error): void {
+      finishCurrent = undefined;
       for (const subscription of listening) subscription.remove();
+      player.pause();
+      player.release();
       if (error) reject(error);
       else resolve();
     }
     finishCurrent = finish;
-    current.replaceAsync(uri).then(() => finishCurrent === finish && current.play(), finish);
+    player.play();
   });
 }

@@ -82,7 +82,6 @@ export class Playback {
     this.wantsToPlay = true;
     if (!this.hasLoaded) return;
     if (this.state.hasEnded) this.seek(0);
-    this.player.playbackRate = this.state.rate;
     this.player.play();
   }
 
@@ -138,15 +137,25 @@ export class Playback {
 
   private onPlaying(isPlaying: boolean): void {
     this.store.setState({ isPlaying });
-    if (isPlaying) this.options.onStart();
+    if (isPlaying) {
+      // Here and not in `play`: the lock screen and the end of buffering start the player too.
+      this.player.playbackRate = this.state.rate;
+      this.store.setState({ hasEnded: false });
+      this.options.onStart();
+    }
     this.settle();
   }
 
   private settle(): void {
     if (!this.hasLoaded) return;
-    const isWatched = this.state.isPlaying && focusManager.isFocused();
-    this.player.timeUpdateEventInterval = isWatched ? KARAOKE_TICK_SECONDS : RESTING_TICK_SECONDS;
-    if (!isWatched) this.saveIfMoved();
+    const { isPlaying } = this.state;
+    const isInView = focusManager.isFocused();
+    if (isPlaying && isInView) {
+      this.player.timeUpdateEventInterval = KARAOKE_TICK_SECONDS;
+    } else {
+      this.player.timeUpdateEventInterval = isPlaying || isInView ? RESTING_TICK_SECONDS : 0;
+      this.saveIfMoved();
+    }
   }
 
   private onTime(positionMs: number): void {

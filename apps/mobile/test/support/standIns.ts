@@ -10,6 +10,9 @@ function reading<Result>(read: (...args) => Result) {
   };
 }
 
+const LIST_LAYOUT = '@shopify/flash-list/dist/recyclerview/utils/measureLayout';
+const sized = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
+
 const STAND_INS = {
   '@react-native-async-storage/async-storage': () => ({
     getAllKeys: reading(() => [...phone.storage.keys()]),
@@ -63,6 +66,13 @@ const STAND_INS = {
     DateTimePickerAndroid: { open: (dialog) => (phone.timeDialog = dialog) },
   }),
   '@notifee/react-native': notifeeStandIn,
+  // With no sizes, a list takes all of its rows to be in view.
+  [LIST_LAYOUT]: () => ({
+    ...jest.requireActual(LIST_LAYOUT),
+    measureParentSize: sized(844),
+    measureFirstChildLayout: sized(844),
+    measureItemLayout: sized(100),
+  }),
   'expo-video': videoStandIn,
   'expo-speech': () => ({ speak: (_text, { onDone }) => onDone(), stop: async () => {} }),
   '@expo/vector-icons/Ionicons': () => 'Ionicons',
