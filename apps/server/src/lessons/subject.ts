@@ -40,7 +40,6 @@ export const lessons: Subject = {
   },
 
   async loadStarter(context) {
-    if (Date.now()) return; // until the audio is built
     for (const draft of await readStarterLessons()) {
       const illustration = { bytes: await readFile(illustrationFile(draft)), extension: 'svg' };
       const audio = await Promise.all(draft.words.map((_, index) => readFile(wordAudioFile(draft, index))));
