@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import {
   bookRow,
+  dragFinger,
   giveBook,
   listedWords,
   numberedWords,
@@ -216,4 +217,27 @@ test('a word is deleted without a swipe from its sheet', async ({ page, startAs 
   await bookRow(page, 'calm').press('Enter');
   await button(page, 'Delete').click();
   await expect.poll(() => wordsOnServer(learner)).toEqual(['choose', 'persist']);
+});
+
+test('a swipe made with a mouse shows the Delete button, and does not open the word', async ({
+  page,
+  startAs,
+}) => {
+  await startAs({ prepare: (account) => giveBook(account, THREE_WORDS) });
+  await openBook(page);
+  await bookRow(page, 'calm').hover();
+  const { y } = (await bookRow(page, 'calm').boundingBox())!;
+  await page.mouse.down();
+  await page.mouse.move(60, y + 30, { steps: 10 });
+  await page.mouse.up();
+  await button(page, 'Delete calm').click();
+  await expect.poll(() => listedWords(page)).toEqual(['persist', 'choose']);
+});
+
+test('a finger moving up the list scrolls it', async ({ page, startAs }) => {
+  await startAs({ pro: true, prepare: (account) => giveBook(account, numberedWords(60)) });
+  await openBook(page);
+  await expect(bookRow(page, 'word10')).toBeAttached();
+  await dragFinger(page, { x: 200, y: 700 }, { x: 0, y: -400 });
+  await expect(bookRow(page, 'word0')).not.toBeInViewport();
 });

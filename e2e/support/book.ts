@@ -34,17 +34,22 @@ export function listedWords(page: Page) {
   );
 }
 
-/** Drags a finger leftwards along a word's row. */
-export async function swipeLeft(page: Page, word: string, distance: number) {
-  await bookRow(page, word).waitFor();
-  const { y: top, height } = (await bookRow(page, word).boundingBox())!;
+type Point = { x: number; y: number };
+
+export async function dragFinger(page: Page, from: Point, by: Point) {
   const finger = await page.context().newCDPSession(page);
   for (let step = 0; step <= 10; step += 1) {
-    const touchPoints = [{ x: 350 - (distance * step) / 10, y: top + height / 2 }];
+    const touchPoints = [{ x: from.x + (by.x * step) / 10, y: from.y + (by.y * step) / 10 }];
     await finger.send('Input.dispatchTouchEvent', {
       type: step === 0 ? 'touchStart' : 'touchMove',
       touchPoints,
     });
   }
   await finger.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+export async function swipeLeft(page: Page, word: string, distance: number) {
+  await bookRow(page, word).waitFor();
+  const { y, height } = (await bookRow(page, word).boundingBox())!;
+  await dragFinger(page, { x: 350, y: y + height / 2 }, { x: -distance, y: 0 });
 }

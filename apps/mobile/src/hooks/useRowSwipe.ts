@@ -6,6 +6,7 @@ export const SWIPE_BUTTON_WIDTH = 88;
 const FULL_SWIPE = 220;
 const SLOP = 12;
 const SETTLE_MS = 160;
+const CLICK_FOLLOWS_WITHIN_MS = 50;
 
 /**
  * Swiping for a whole list: a short swipe holds a row open and a long one calls `onFullSwipe`.
@@ -19,6 +20,7 @@ export function useRowSwipe(onFullSwipe: (id: string) => void) {
       touched: undefined as string | undefined,
       swiped: undefined as string | undefined,
       restingAt: 0,
+      isDragging: false,
     };
 
     function hold(id: string | undefined): void {
@@ -41,7 +43,10 @@ export function useRowSwipe(onFullSwipe: (id: string) => void) {
       .runOnJS(true)
       .activeOffsetX([-SLOP, SLOP])
       .failOffsetY([-SLOP, SLOP])
-      .onStart(() => row.touched !== row.swiped && hold(row.touched))
+      .onStart(() => {
+        row.isDragging = true;
+        if (row.touched !== row.swiped) hold(row.touched);
+      })
       .onUpdate(({ translationX }) => offset.setValue(Math.min(0, row.restingAt + translationX)))
       .onEnd(({ translationX }, isCompleted) => {
         const distance = isCompleted ? -(row.restingAt + translationX) : 0;
@@ -49,13 +54,18 @@ export function useRowSwipe(onFullSwipe: (id: string) => void) {
         if (row.swiped) onFullSwipe(row.swiped);
         hold(undefined);
       })
-      // The next touch may land on no row, and must not move this one.
-      .onFinalize(() => void (row.touched = undefined));
+      .onFinalize(() => {
+        // The next touch may land on no row, and must not move this one.
+        row.touched = undefined;
+        setTimeout(() => (row.isDragging = false), CLICK_FOLLOWS_WITHIN_MS);
+      });
 
     return {
       pan,
       offset,
       touch: (id: string) => void (row.touched = id),
+      /** A browser ends a mouse drag with a click on the row, which is no tap. */
+      isDragging: () => row.isDragging,
       close: () => void (row.swiped && settle(0)),
       reset: () => hold(undefined),
     };

@@ -8,7 +8,7 @@ export const DAY = 24 * 3_600_000;
 const ANDROID_VALUE_LIMIT = 2 * 1024 * 1024;
 
 /** A device's store, with Android's limit on reading. It can be made to fail. */
-export class MemoryStorage implements BookStorage {
+class MemoryStorage implements BookStorage {
   values = new Map<string, string>();
   bytesWritten = 0;
   canRead = true;

@@ -12,7 +12,7 @@ import { Sheet } from '../ui/Sheet';
 import { TextField } from '../ui/TextField';
 import { FoundWord } from './FoundWord';
 
-export interface TypedWord {
+interface TypedWord {
   word: string;
   meaning: string;
 }

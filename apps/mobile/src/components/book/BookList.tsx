@@ -46,7 +46,7 @@ export function BookList({ entries, now, view, onOpen }: Props) {
     const timer = setTimeout(() => setWholeView(view), REST_AFTER_MS);
     return () => clearTimeout(timer);
   }, [view]);
-  useEffect(swipe.reset, [swipe, view, entries.length]);
+  useEffect(() => swipe.reset(), [swipe, view, entries.length]);
 
   const deleteLabel = t('book.delete');
   const renderItem = useCallback(

@@ -59,6 +59,7 @@ export const BookRow = memo(function BookRow({
       <Touchable
         testID="book-row"
         onPress={() => {
+          if (swipe.isDragging()) return;
           swipe.close();
           onOpen(id);
         }}

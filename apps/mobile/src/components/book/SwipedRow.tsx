@@ -29,7 +29,7 @@ export function SwipedRow({ word, swipe, onDelete, children }: Props) {
         aria-hidden
         style={[StyleSheet.absoluteFill, styles.front, { transform: [{ translateX: swipe.offset }] }]}
       >
-        <Pressable tabIndex={-1} onPress={swipe.close}>
+        <Pressable tabIndex={-1} onPress={() => swipe.isDragging() || swipe.close()}>
           {children}
         </Pressable>
       </Animated.View>
