@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { preparedOnce } from '../db/prepared';
-import { labelsFor } from './labels';
+import { labellerFor } from './labels';
 import { unpackProfile } from './profile';
 import { videoProfiles, type VideoRow, videos } from './tables';
 import type { Viewer } from './viewer';
@@ -83,9 +83,11 @@ export async function itemsFor(
   wanted: VideoVersion[],
 ): Promise<VideoItem[]> {
   const cards = await cardsOf(db, wanted);
+  const labelsOf = labellerFor(viewer);
   return cards.map(({ facts, thumbnailKey, profile }) => ({
-    ...facts,
     thumbnailUrl: media.url(thumbnailKey),
-    forMe: labelsFor(viewer, profile),
+    forMe: labelsOf(profile),
+    // Last, since V8 is slow to add fields to a copy.
+    ...facts,
   }));
 }

@@ -25,7 +25,7 @@ async function storedKeyWords(db: Database, videoId: string): Promise<KeyWord[]>
 }
 
 function savedAs({ book }: Viewer, { entry }: KeyWord) {
-  return book.get(wordHash(wordKey(entry.headword)));
+  return book.find(wordHash(wordKey(entry.headword)));
 }
 
 /** The Chinese is read from the lines, since a line may have been translated after the words were picked. */
@@ -55,8 +55,7 @@ export async function previewWords({ db }: Context, viewer: Viewer, videoId: str
 }
 
 async function freeAllowance(context: Context, viewer: Viewer): Promise<number> {
-  const liveWords = [...viewer.book.values()].filter(({ dueAt }) => dueAt < Infinity).length;
-  const room = FREE_WORD_CAP - liveWords;
+  const room = FREE_WORD_CAP - viewer.book.countDueBefore(Infinity);
   return room > 0 && (await spend(context, FREE_CAPTURES, viewer.id)) ? room : 0;
 }
 

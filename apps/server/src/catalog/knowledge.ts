@@ -4,35 +4,24 @@ import { LRUCache } from 'lru-cache';
 import type { Database } from '../db/database';
 import { preparedOnce } from '../db/prepared';
 import { vocabBooks, vocabEntries } from '../vocabulary/tables';
+import { BookIndex, type SavedWord } from './bookIndex';
 import { wordHash } from './wordHash';
 
 const CACHED_WORDS = 250_000;
 
-export interface SavedWord {
-  word: string;
-  /** Undefined for a deleted word, which says nothing about what the learner knows. */
-  isKnown: boolean | undefined;
-  /** Infinity for a word that is no longer reviewed. */
-  dueAt: number;
-  hash: number;
-}
-
-/** A learner's book, by `wordHash`. */
-export type Knowledge = ReadonlyMap<number, SavedWord>;
-
 interface CachedBook {
   version: number;
   byEntryId: ReadonlyMap<string, SavedWord>;
-  words: Knowledge;
+  words: BookIndex;
 }
 
-const EMPTY: CachedBook = { version: 0, byEntryId: new Map(), words: new Map() };
+const EMPTY: CachedBook = { version: 0, byEntryId: new Map(), words: new BookIndex([]) };
 
 const cacheOf = preparedOnce(
   () =>
     new LRUCache<string, CachedBook>({
       maxSize: CACHED_WORDS,
-      sizeCalculation: ({ words }) => words.size + 1,
+      sizeCalculation: ({ byEntryId }) => byEntryId.size + 1,
     }),
 );
 
@@ -43,20 +32,6 @@ const bookVersion = preparedOnce((db) =>
     .where(eq(vocabBooks.userId, sql.placeholder('userId')))
     .prepare('book_version'),
 );
-
-/** Two copies of a word can stand in a book. A live one speaks for both, and next one marked as known. */
-function standing({ dueAt, isKnown }: SavedWord): number {
-  return dueAt < Infinity ? 2 : Number(isKnown === true);
-}
-
-function byWord(entries: Iterable<SavedWord>): Knowledge {
-  const words = new Map<number, SavedWord>();
-  for (const entry of entries) {
-    const copy = words.get(entry.hash);
-    if (!copy || standing(entry) > standing(copy)) words.set(entry.hash, entry);
-  }
-  return words;
-}
 
 async function catchUp(db: Database, userId: string, cached: CachedBook): Promise<CachedBook['byEntryId']> {
   const { id, word, stage, dueAt, deleted, known } = vocabEntries;
@@ -77,13 +52,13 @@ async function catchUp(db: Database, userId: string, cached: CachedBook): Promis
 }
 
 /** Costs one small query while the book is unchanged, and then reads only the entries that changed. */
-export async function knowledgeOf(db: Database, userId: string): Promise<Knowledge> {
+export async function knowledgeOf(db: Database, userId: string): Promise<BookIndex> {
   const [book] = await bookVersion(db).execute({ userId });
   if (!book) return EMPTY.words;
   const cached = cacheOf(db).get(userId) ?? EMPTY;
   if (cached.version === book.version) return cached.words;
   const byEntryId = await catchUp(db, userId, cached.version < book.version ? cached : EMPTY);
-  const words = byWord(byEntryId.values());
+  const words = new BookIndex([...byEntryId.values()]);
   cacheOf(db).set(userId, { version: book.version, byEntryId, words });
   return words;
 }

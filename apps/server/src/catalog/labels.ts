@@ -1,28 +1,38 @@
 import { percentKnown } from '@english-podcast/core/catalog/fit';
-import { HARDEST_BAND, levelKnowsBand } from '@english-podcast/core/levels';
+import { levelKnowsBand } from '@english-podcast/core/levels';
 import type { PersonalLabels } from '@english-podcast/core/wire/catalog';
+import { KNOWS } from './bookIndex';
 import { BAND_BITS, BAND_MASK } from './profile';
 import type { Viewer } from './viewer';
 
 const DUE_WORDS_NAMED = 8;
 
-/** The book has the last word: a saved word is unknown until it is learnt, whatever the level says. */
-export function labelsFor({ level, book, dueBefore }: Viewer, profile: Int32Array): PersonalLabels {
-  const knowsBand = Array.from({ length: HARDEST_BAND + 1 }, (_, band) => levelKnowsBand(level, band));
-  const dueWords: string[] = [];
-  let allWords = 0;
-  let knownWords = 0;
-  for (let at = 0; at < profile.length; at += 2) {
-    const saved = book.get(profile[at] ?? 0);
-    const countAndBand = profile[at + 1] ?? 0;
-    const count = countAndBand >> BAND_BITS;
-    allWords += count;
-    if (saved?.isKnown ?? knowsBand[countAndBand & BAND_MASK]) knownWords += count;
-    if (saved && saved.dueAt < dueBefore) dueWords.push(saved.word);
-  }
-  return {
-    knownPercent: percentKnown(knownWords, allWords),
-    dueCount: dueWords.length,
-    dueWords: dueWords.slice(0, DUE_WORDS_NAMED),
+/** Returns the function that labels a video's profile for this learner. */
+export function labellerFor({ level, book, dueBefore }: Viewer) {
+  // The book has the last word: a saved word is unknown until it is learnt, whatever the level says.
+  // The rule is tabled by what the book says and the band, which keeps branches out of the loop.
+  const isKnown = Uint8Array.from({ length: Object.keys(KNOWS).length << BAND_BITS }, (_, key) => {
+    const knows = key >> BAND_BITS;
+    return Number(knows === KNOWS.yes || (knows !== KNOWS.no && levelKnowsBand(level, key & BAND_MASK)));
+  });
+  const { knows, dueAt, words } = book;
+
+  return (profile: Int32Array): PersonalLabels => {
+    const dueWords: string[] = [];
+    let dueCount = 0;
+    let allWords = 0;
+    let knownWords = 0;
+    for (let at = 0; at < profile.length; at += 2) {
+      const slot = book.slotOf(profile[at] ?? 0);
+      const countAndBand = profile[at + 1] ?? 0;
+      const count = countAndBand >> BAND_BITS;
+      allWords += count;
+      knownWords += count * (isKnown[((knows[slot] ?? 0) << BAND_BITS) | (countAndBand & BAND_MASK)] ?? 0);
+      if ((dueAt[slot] ?? Infinity) < dueBefore) {
+        dueCount += 1;
+        if (dueCount <= DUE_WORDS_NAMED) dueWords.push(words[slot]?.word ?? '');
+      }
+    }
+    return { knownPercent: percentKnown(knownWords, allWords), dueCount, dueWords };
   };
 }

@@ -15,10 +15,6 @@ type ListQuery = ListFilters & Pick<VideoQuery, 'cursor' | 'limit' | 'justRight'
 
 const NO_VIDEOS: List<VideoItem> = { items: [], nextCursor: null };
 
-function hasDueWords({ book, dueBefore }: Viewer): boolean {
-  return [...book.values()].some(({ dueAt }) => dueAt < dueBefore);
-}
-
 async function personalItems(context: Context, viewer: Viewer, query: ListQuery, candidates: Candidate[]) {
   const items = await itemsFor(context, viewer, candidates);
   return items.filter(
@@ -33,7 +29,7 @@ export async function listVideos(
   viewer: Viewer,
   query: ListQuery,
 ): Promise<List<VideoItem>> {
-  if (query.withDueWords && !hasDueWords(viewer)) return NO_VIDEOS;
+  if (query.withDueWords && viewer.book.countDueBefore(viewer.dueBefore) === 0) return NO_VIDEOS;
   const conditions = conditionsOf(query, viewer.id, context.now());
   const source: VideoSource = {
     candidates: (after, limit) => browse(context.db, conditions, after, limit),

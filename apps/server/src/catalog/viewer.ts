@@ -4,13 +4,14 @@ import type { ViewerQuery } from '@english-podcast/core/wire/catalog';
 import type { Learner } from '../accounts/sessions';
 import { readPreference } from '../activity/records';
 import type { Context } from '../context';
-import { type Knowledge, knowledgeOf } from './knowledge';
+import type { BookIndex } from './bookIndex';
+import { knowledgeOf } from './knowledge';
 
 /** The learner for whom videos are being labelled. */
 export interface Viewer extends Learner {
   level: LearnerLevel;
   dueBefore: number;
-  book: Knowledge;
+  book: BookIndex;
 }
 
 export async function viewerOf({ db, now }: Context, learner: Learner, query: ViewerQuery): Promise<Viewer> {

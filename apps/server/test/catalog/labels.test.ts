@@ -1,4 +1,6 @@
+import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { BookIndex } from '../../src/catalog/bookIndex';
 import { startTestServer } from '../support/server';
 import { bareRecord } from '../vocabulary/support';
 import { allIds, hoursAgo, publish } from './support';
@@ -85,4 +87,15 @@ test('personal filters leave videos out but never reorder them', async () => {
   expect(await allIds(learner, list)).toEqual(['easy', 'hard', 'right']);
   expect(await allIds(learner, `${list}&withDueWords=true&limit=1`)).toEqual(['hard', 'right']);
   expect(await allIds(learner, `${list}&justRight=true`)).toEqual(['right']);
+});
+
+test('the index of a book finds each of its words, and no other, however their hashes crowd', () => {
+  const hashes = fc.uniqueArray(fc.integer({ min: -40, max: 40 }));
+  const findsThem = fc.property(hashes, (saved) => {
+    const book = new BookIndex(saved.map((hash) => ({ hash, word: `w${hash}`, isKnown: false, dueAt: 1 })));
+    for (let hash = -40; hash <= 40; hash += 1) {
+      expect(book.find(hash)?.word).toBe(saved.includes(hash) ? `w${hash}` : undefined);
+    }
+  });
+  fc.assert(findsThem, { seed: 2 });
 });

@@ -1,5 +1,4 @@
 import type { VideoItem } from '@english-podcast/core/wire/catalog';
-import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useWatchState } from '../../hooks/useWatchState';
@@ -8,6 +7,7 @@ import { mediaUrl } from '../../lib/serverAddress';
 import { colors, radius, space } from '../../lib/theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { Picture } from './Picture';
 
 export const THUMBNAIL_RATIO = 16 / 9;
 export const ROW_THUMBNAIL_WIDTH = 128;
@@ -25,12 +25,7 @@ export function Thumbnail({ video, style }: { video: VideoItem; style: StyleProp
   } as const;
   return (
     <View style={[styles.frame, style]}>
-      <Image
-        source={mediaUrl(video.thumbnailUrl)}
-        recyclingKey={video.id}
-        alt=""
-        style={StyleSheet.absoluteFill}
-      />
+      <Picture url={mediaUrl(video.thumbnailUrl)} />
       <Text {...badge} style={[styles.badge, styles.length]}>
         {formatClock(video.durationSec * 1000)}
       </Text>
