@@ -54,7 +54,7 @@ export const word = bilingual(
     unlisted: '词典没有收录这个词。填写释义即可收藏。',
     isName: '这里可能是人名、地名或品牌名。',
     meaning: '释义',
-    partOfPhrase: '本句中是短语“{{word}}”',
+    partOfPhrase: '也可能是短语“{{word}}”',
     wordAlone: '单独看“{{word}}”',
     know: '我认识',
     known: '已认识',
