@@ -34,7 +34,6 @@ export const patterns: Subject = {
   },
 
   async loadStarter(context) {
-    if (Date.now()) return; // until the audio is built
     const drafts = await readStarterPatterns();
     const recorded = drafts.map(async (draft) => ({
       draft,
