@@ -6,7 +6,7 @@ import { parseOrExplain } from './validation';
 
 const flag = z.stringbool({ error: 'must be true or false' });
 
-const settingsSchema = z.object({
+export const settingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(4600),
   DATA_DIR: z.string().default('data'),
