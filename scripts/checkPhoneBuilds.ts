@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
-import { expo } from './expo';
+import { exportPhoneBundles, HAS_HERMES_COMPILER } from './phones/bundles';
 import {
   expectBackgroundAudio,
   expectBuildNumber,
@@ -20,8 +19,6 @@ const PREVIEW = { APP_PROFILE: 'preview', EXPO_PUBLIC_API_URL: 'http://learn.exa
 const DEVELOPMENT = { ...PREVIEW, APP_PROFILE: 'development' };
 /** Prebuild only copies these. */
 const FIREBASE_FILES = { 'google-services.json': '{}', 'GoogleService-Info.plist': '<plist><dict/></plist>' };
-/** Hermes's compiler is not published for Linux on Arm. */
-const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
 
 async function checkProjects(): Promise<void> {
   await withProjects({ env: PRODUCTION }, async (projects) => {
@@ -46,13 +43,9 @@ async function checkProjects(): Promise<void> {
 }
 
 async function checkBundles(folder: string): Promise<void> {
-  const format = HAS_HERMES_COMPILER ? [] : ['--no-bytecode'];
-  await expo(['export', '-p', 'ios', '-p', 'android', '--output-dir', folder, ...format], PRODUCTION);
-  const { fileMetadata } = JSON.parse(await readFile(join(folder, 'metadata.json'), 'utf8'));
-  for (const platform of ['ios', 'android']) {
-    const file: string = fileMetadata[platform].bundle;
+  for (const { platform, file } of await exportPhoneBundles(folder, PRODUCTION)) {
     assert.match(file, HAS_HERMES_COMPILER ? /\.hbc$/ : /\.js$/);
-    const bundle = await readFile(join(folder, file));
+    const bundle = await readFile(file);
     assert.ok(bundle.includes(SERVER), `The ${platform} bundle lacks the server's address`);
     assert.ok(!bundle.includes('ZodError'), `The ${platform} bundle holds zod`);
   }
