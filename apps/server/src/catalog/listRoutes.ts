@@ -35,7 +35,9 @@ export function listRoutes(app: App, context: Context): void {
         response,
       },
     },
-    async ({ learner, query }) => {
+    async ({ learner, query }, reply) => {
+      // Items are built field by field, so this busiest of routes can do without parsing its own answer.
+      reply.type('application/json; charset=utf-8').serializer(JSON.stringify);
       const viewer = await viewerOf(context, learner, query);
       const text = query.q?.trim();
       return text

@@ -1,3 +1,4 @@
+import { videoItemSchema } from '@english-podcast/core/wire/catalog';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { editVideo } from '../../src/catalog/editing';
@@ -85,6 +86,11 @@ test.each(['migr', 'migrate whales', '迁徙', 'bluewater'])(
   },
 );
 
+test('a listed video has the documented fields and no others', async () => {
+  const [item] = await search('sugar');
+  expect(videoItemSchema.parse(item)).toEqual(item);
+});
+
 test('filters narrow a search', async () => {
   expect(await found('whale', '&categoryId=business')).toEqual(['kitchen']);
 });
@@ -108,6 +114,13 @@ test('search follows a new title, a machine translation and a corrected track', 
     [],
     ['changing'],
   ]);
+});
+
+test('a video picked again moves to the top of a search', async () => {
+  await publish(server, 'older', ['A pelican.'], { curatedAt: hoursAgo(9) });
+  await publish(server, 'newer', ['A pelican.'], { curatedAt: hoursAgo(8) });
+  await editVideo(server.context.db, 'older', { curatedAt: hoursAgo(7) });
+  expect(await found('pelican', '&limit=1')).toEqual(['older', 'newer']);
 });
 
 test("a word's videos follow its meaning in each line, and leave out the one it came from", async () => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useCategories } from '../../hooks/useCategories';
 import { useLanguage } from '../../hooks/useLanguage';
+import { mayAnimate } from '../../lib/motion';
 import { colors, space } from '../../lib/theme';
 import { Chip } from '../ui/Chip';
 import type { IconName } from '../ui/Icon';
@@ -33,7 +34,10 @@ export function TopicChips({ chosen, onChoose }: { chosen: Topic; onChoose(topic
 
   function choose(topic: Topic) {
     onChoose(topic);
-    row.current?.scrollTo({ x: (offsets.current.get(topic) ?? 0) - CHOSEN_CHIP_INSET });
+    row.current?.scrollTo({
+      x: (offsets.current.get(topic) ?? 0) - CHOSEN_CHIP_INSET,
+      animated: mayAnimate(),
+    });
   }
 
   return (
