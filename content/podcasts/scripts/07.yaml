@@ -22,8 +22,8 @@ lines:
     en: The thing is, I've changed too. I used to have hair.
     zh: 问题是，我也变了。我以前是有头发的。
   - speaker: A
-    en: Lots of men are bald. Nobody will care.
-    zh: 秃头的男人多的是，没人会在意。
+    en: Lots of men are bald. Nobody will care. They just want to see you.
+    zh: 秃头的男人多的是，没人会在意。大家就是想见见你。
   - speaker: B
     en: Maybe. Speaking of changes, is the old library still there?
     zh: 也许吧。说到变化，那个老图书馆还在吗？

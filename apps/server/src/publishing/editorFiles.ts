@@ -9,14 +9,10 @@ function readNamed(path: string): Promise<Buffer> {
 
 /** Reads YAML, and so JSON too. */
 export async function readDocument(path: string): Promise<unknown> {
-  const [{ parse }, { analyse }, { default: iconv }] = await Promise.all([
-    import('yaml'),
-    import('chardet'),
-    import('iconv-lite'),
-  ]);
+  const [{ parse }, { decodeText }] = await Promise.all([import('yaml'), import('../decodeText')]);
   const bytes = await readNamed(path);
   try {
-    return parse(iconv.decode(bytes, analyse(bytes)[0]?.name ?? 'utf8'));
+    return parse(decodeText(bytes).text);
   } catch (error) {
     throw new Error(`${path} is not valid YAML: ${(error as Error).message}`);
   }
