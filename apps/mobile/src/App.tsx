@@ -5,6 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { ErrorBoundary } from './components/ui/ErrorBoundary';
 import { ToastHost } from './components/ui/ToastHost';
 import { startI18n } from './i18n/i18n';
+import { trackReducedMotion } from './lib/motion';
 import { colors, MAX_APP_WIDTH } from './lib/theme';
 import { AccountGate } from './navigation/AccountGate';
 import { trackConnection } from './services/connection';
@@ -15,6 +16,7 @@ import { listenForReminderTaps } from './stores/reminder';
 void startCrashReports();
 startI18n();
 trackConnection();
+trackReducedMotion();
 listenForReminderTaps();
 
 export function App() {

@@ -58,5 +58,7 @@ export const shadows = {
 /** The least width and height of anything that can be tapped. */
 export const TOUCH_TARGET = 44;
 
+export const TAB_BAR_HEIGHT = 58;
+
 /** On a tablet or a desktop browser the app keeps to one column of this width. */
 export const MAX_APP_WIDTH = 560;

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
+import { useReducedMotion } from '../lib/motion';
 import { colors } from '../lib/theme';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { SignInScreen } from '../screens/SignInScreen';
@@ -40,9 +41,10 @@ const signedInScreens = SIGNED_IN_ROUTES.map((name) => (
 
 export function Navigator({ start }: { start: 'Onboarding' | 'SignIn' | 'Tabs' }) {
   const { t } = useTranslation();
+  const animation = useReducedMotion() ? 'none' : 'default';
   return (
     <NavigationContainer theme={theme} documentTitle={{ formatter: () => t('common.appName') }}>
-      <Stack.Navigator initialRouteName={start} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator initialRouteName={start} screenOptions={{ headerShown: false, animation }}>
         {start === 'Tabs' ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />

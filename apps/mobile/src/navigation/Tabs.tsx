@@ -3,15 +3,15 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/ui/Icon';
-import { colors, typography } from '../lib/theme';
+import { colors, TAB_BAR_HEIGHT, typography } from '../lib/theme';
 import { HomeScreen } from '../screens/HomeScreen';
 import { later, loadLaterScreens } from './later';
 import type { TabRoutes } from './routes';
+import { TabScene } from './TabScene';
 import { useReminderTap } from './useReminderTap';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-const BAR_HEIGHT = 58;
 /** Long enough for Home's own requests to go first. */
 const LOAD_LATER_SCREENS_AFTER_MS = 400;
 
@@ -34,13 +34,15 @@ export function Tabs() {
 
   return (
     <Tab.Navigator
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.muted,
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: typography.caption,
-        tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >
       {TABS.map(({ name, icon, component }) => (

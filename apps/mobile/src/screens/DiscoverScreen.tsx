@@ -7,6 +7,7 @@ import { FilterBar } from '../components/discover/FilterBar';
 import { TopicChips } from '../components/discover/TopicChips';
 import { type Topic, TopicVideos } from '../components/discover/TopicVideos';
 import { VideoDetailsSheet } from '../components/discover/VideoDetailsSheet';
+import { Bar } from '../components/ui/Bar';
 import { IconButton } from '../components/ui/IconButton';
 import { Screen } from '../components/ui/Screen';
 import { useFreshLabels } from '../hooks/useFreshLabels';
@@ -63,8 +64,10 @@ export function DiscoverScreen() {
 
   return (
     <Screen isTab title={t('common.tabs.Discover')} scrolls={false} actions={headerActions}>
-      <TopicChips chosen={chosen} onChoose={choose} />
-      <FilterBar filters={filters} onChange={setFilters} />
+      <Bar>
+        <TopicChips chosen={chosen} onChoose={choose} />
+        <FilterBar filters={filters} onChange={setFilters} />
+      </Bar>
       <View key={JSON.stringify(filters)} style={styles.lists}>
         {visited.map((topic) => (
           <TopicVideos

@@ -1,12 +1,12 @@
 import { streakOf } from '@english-podcast/core/activity/streak';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { BadgesEarned } from '../components/practice/BadgesEarned';
 import { Button } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
 import { Icon, IconTile } from '../components/ui/Icon';
 import { Screen } from '../components/ui/Screen';
-import { StatTile } from '../components/ui/StatTile';
+import { StatTile, StatTiles } from '../components/ui/StatTile';
 import { Text } from '../components/ui/Text';
 import { CaptureNotice } from '../components/word/CaptureNotice';
 import { useStartGame } from '../hooks/useStartGame';
@@ -40,20 +40,20 @@ export function GameResultScreen({ route, navigation }: ScreenProps<'GameResult'
   return (
     <Screen title={t(`games.${game}.title`)} footer={footer}>
       <Card style={styles.card}>
-        <IconTile name="ribbon" tone="indigo" size={64} />
+        <IconTile name="ribbon" tone="green" size={56} />
         <Text role="heading" variant="heading" centered>
           {t(`games.result.${praiseFor(right, total)}`)}
         </Text>
-        <View style={styles.tiles}>
+        <StatTiles>
           <StatTile testID="score" tone="green" value={`${right}/${total}`} label={t('games.result.right')} />
           <StatTile
             testID="result-streak"
-            tone="amber"
+            tone="purple"
             value={streak}
             label={t('games.result.streak')}
             symbol={<Icon name="flame" color={colors.flame} />}
           />
-        </View>
+        </StatTiles>
         {left !== Infinity && (
           <Text variant="small" color={colors.muted} centered>
             {t('practice.gamesLeft', { count: left })}
@@ -68,5 +68,4 @@ export function GameResultScreen({ route, navigation }: ScreenProps<'GameResult'
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: space.md, paddingTop: space.lg },
-  tiles: { alignSelf: 'stretch', flexDirection: 'row', gap: space.sm },
 });

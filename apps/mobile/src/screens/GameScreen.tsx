@@ -22,8 +22,7 @@ export function GameScreen({ route, navigation }: ScreenProps<'Game'>) {
   }
 
   function obstacle() {
-    if (!isAllowed)
-      return <Locked title={t('games.capped.title')} hint={t('games.capped.hint')} reason="games" />;
+    if (!isAllowed) return <Locked hint={t('games.cappedHint')} reason="games" />;
     if (isReadingBook) return <LoadingState />;
     const findWords = {
       label: t('games.empty.action'),

@@ -24,7 +24,7 @@ export function PatternScreen({ route }: ScreenProps<'Pattern'>) {
           }}
         </Loaded>
       ) : (
-        <Locked title={t('patterns.capped.title')} hint={t('patterns.capped.hint')} reason="patterns" />
+        <Locked hint={t('patterns.cappedHint')} reason="patterns" />
       )}
     </Screen>
   );

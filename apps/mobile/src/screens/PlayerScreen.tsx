@@ -5,15 +5,16 @@ import { VideoDetailsSheet } from '../components/discover/VideoDetailsSheet';
 import { PlayerControls } from '../components/player/PlayerControls';
 import { Transcript } from '../components/player/Transcript';
 import { VideoStage } from '../components/player/VideoStage';
+import { Bar } from '../components/ui/Bar';
 import { IconButton } from '../components/ui/IconButton';
 import { Screen } from '../components/ui/Screen';
 import { EmptyState, Loaded } from '../components/ui/StateView';
 import { CaptureNotice } from '../components/word/CaptureNotice';
 import { useLanguage } from '../hooks/useLanguage';
-import { isRemoved } from '../hooks/usePlaybackUrl';
 import { useSubtitles } from '../hooks/useSubtitles';
 import { useVideo } from '../hooks/useVideo';
 import { useVideoEpisode } from '../hooks/useVideoEpisode';
+import { isRemoved } from '../lib/api';
 import { space } from '../lib/theme';
 import type { ScreenProps } from '../navigation/routes';
 
@@ -68,8 +69,11 @@ function Player({ videoId, startMs }: ScreenProps<'Player'>['route']['params']) 
         isCapped={isCapped}
         hasNoSource={!playback && Boolean(sourceError ?? details.error)}
         onRetry={retryAll}
-      />
-      <CaptureNotice source="video" style={styles.notice} />
+      >
+        <Bar>
+          <CaptureNotice source="video" style={styles.notice} />
+        </Bar>
+      </VideoStage>
       <Loaded query={subtitles}>
         {(track) => <Transcript playback={playback} video={video} track={track} />}
       </Loaded>

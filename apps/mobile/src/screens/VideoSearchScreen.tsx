@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { FilterBar } from '../components/discover/FilterBar';
 import { SearchResults } from '../components/discover/SearchResults';
 import { VideoDetailsSheet } from '../components/discover/VideoDetailsSheet';
+import { Bar } from '../components/ui/Bar';
 import { Screen } from '../components/ui/Screen';
 import { EmptyState } from '../components/ui/StateView';
 import { TextField } from '../components/ui/TextField';
@@ -22,21 +23,23 @@ export function VideoSearchScreen() {
 
   return (
     <Screen title={t('discover.search.title')} scrolls={false}>
-      <View style={styles.field}>
-        <TextField
-          hideLabel
-          autoFocus
-          role="searchbox"
-          icon="search"
-          label={t('discover.search.field')}
-          onChangeText={setTyped}
-          maxLength={MAX_QUERY_LENGTH}
-          autoCapitalize="none"
-          enterKeyHint="search"
-          clearButtonMode="while-editing"
-        />
-      </View>
-      <FilterBar filters={filters} onChange={setFilters} />
+      <Bar>
+        <View style={styles.field}>
+          <TextField
+            hideLabel
+            autoFocus
+            role="searchbox"
+            icon="search"
+            label={t('discover.search.field')}
+            onChangeText={setTyped}
+            maxLength={MAX_QUERY_LENGTH}
+            autoCapitalize="none"
+            enterKeyHint="search"
+            clearButtonMode="while-editing"
+          />
+        </View>
+        <FilterBar filters={filters} onChange={setFilters} />
+      </Bar>
       {text ? (
         <SearchResults
           key={JSON.stringify([text, filters])}

@@ -12,6 +12,16 @@ export const useToast = create<{ toast?: Toast }>(() => ({}));
 
 let timer: ReturnType<typeof setTimeout> | undefined;
 
+/** The height of the footer in view, whose controls a toast must not cover. */
+export const useToastFloor = create<{ height?: number }>(() => ({}));
+
+/** Returns the way to take it back. */
+export function keepToastsAbove(height: number): () => void {
+  const floor = { height };
+  useToastFloor.setState(floor, true);
+  return () => void (useToastFloor.getState() === floor && useToastFloor.setState({}, true));
+}
+
 export function dismissToast(): void {
   clearTimeout(timer);
   useToast.setState({ toast: undefined });

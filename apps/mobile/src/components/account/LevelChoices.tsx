@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
   choices: { gap: space.row },
   choice: {
     paddingVertical: space.row,
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.row,
     backgroundColor: colors.card,
     borderColor: colors.border,
     borderWidth: 2,

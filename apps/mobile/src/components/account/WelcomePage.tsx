@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '../../lib/theme';
+import { Bar } from '../ui/Bar';
 import { Text } from '../ui/Text';
 
 interface Props {
@@ -19,8 +20,13 @@ export function WelcomePage({ title, body, top, picture, footer, children }: Pro
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: insets.top }]}>
-      {top}
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <Bar>{top}</Bar>
+      <ScrollView
+        key={title}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         {picture}
         <View style={styles.words}>
           <Text role="heading" variant="heading" centered>
@@ -32,14 +38,14 @@ export function WelcomePage({ title, body, top, picture, footer, children }: Pro
         </View>
         {children}
       </ScrollView>
-      <View style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>{footer}</View>
+      <Bar style={[footer ? styles.footer : null, { marginBottom: insets.bottom }]}>{footer}</Bar>
     </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.onboarding },
-  content: { flexGrow: 1, justifyContent: 'center', gap: space.lg, padding: space.lg },
+  content: { flexGrow: 1, justifyContent: 'center', gap: space.lg, padding: space.md },
   words: { gap: space.sm },
-  footer: { paddingHorizontal: space.lg },
+  footer: { paddingVertical: space.row, paddingHorizontal: space.md },
 });

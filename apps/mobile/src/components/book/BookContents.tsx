@@ -1,11 +1,10 @@
 import type { VocabEntry } from '@english-podcast/core/vocabulary/entry';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useBookCounts, useDayTime } from '../../hooks/useBook';
 import { useBookView } from '../../hooks/useBookView';
-import { colors, space } from '../../lib/theme';
 import { Button } from '../ui/Button';
+import { Footer } from '../ui/Footer';
 import { BookList } from './BookList';
 import { BookToolbar } from './BookToolbar';
 import { NoMatch } from './NoMatch';
@@ -32,19 +31,10 @@ export function BookContents({ words, onOpen, onAdd }: Props) {
         <NoMatch view={view} onAdd={onAdd} />
       )}
       {due > 0 && query === '' && (
-        <View style={styles.review}>
+        <Footer inContent>
           <Button label={t('book.review', { count: due })} onPress={() => navigation.navigate('Review')} />
-        </View>
+        </Footer>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  review: {
-    paddingVertical: space.row,
-    paddingHorizontal: space.md,
-    borderTopColor: colors.border,
-    borderTopWidth: 1,
-  },
-});

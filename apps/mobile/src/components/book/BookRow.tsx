@@ -1,6 +1,7 @@
 import type { VocabEntry } from '@english-podcast/core/vocabulary/entry';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { RowSwipe } from '../../hooks/useRowSwipe';
 import { colors, space } from '../../lib/theme';
 import { Text } from '../ui/Text';
@@ -29,6 +30,7 @@ export const BookRow = memo(function BookRow({
   onDelete,
 }: Props) {
   const { id, word, phonetic, gloss, stage, dueAt } = entry;
+  const layout = [styles.row, useIsLargeText() && styles.stacked];
   const content = (
     <>
       <View style={styles.words}>
@@ -65,13 +67,13 @@ export const BookRow = memo(function BookRow({
         }}
         accessibilityActions={[{ name: 'delete', label: deleteLabel }]}
         onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && onDelete(id)}
-        style={styles.row}
+        style={layout}
       >
         {content}
       </Touchable>
       {isSwiped && (
         <SwipedRow word={word} swipe={swipe} onDelete={() => onDelete(id)}>
-          <View style={styles.row}>{content}</View>
+          <View style={layout}>{content}</View>
         </SwipedRow>
       )}
     </View>
@@ -93,6 +95,7 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.border,
     borderBottomWidth: 1,
   },
-  words: { flex: 1 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
+  words: { flexGrow: 1, flexShrink: 1 },
   schedule: { alignItems: 'flex-end', gap: space.sm },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { BookView } from '../../hooks/useBookView';
 import { colors, space, TOUCH_TARGET } from '../../lib/theme';
+import { Bar } from '../ui/Bar';
 import { IconButton } from '../ui/IconButton';
 import { TextField } from '../ui/TextField';
 import { ArrangeSheet } from './ArrangeSheet';
@@ -15,7 +16,7 @@ export function BookToolbar({ view }: { view: BookView }) {
   const { tag, source } = filter;
 
   return (
-    <View style={styles.toolbar}>
+    <Bar style={styles.toolbar}>
       <View style={styles.searchRow}>
         <View style={styles.search}>
           <TextField
@@ -49,7 +50,7 @@ export function BookToolbar({ view }: { view: BookView }) {
       </View>
       <FilterChips filter={filter} onChange={setFilter} />
       {isArranging && <ArrangeSheet view={view} onClose={() => setArranging(false)} />}
-    </View>
+    </Bar>
   );
 }
 

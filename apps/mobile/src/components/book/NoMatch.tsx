@@ -1,7 +1,6 @@
 import { wordKey } from '@english-podcast/core/text/tokens';
 import { isSavableWord } from '@english-podcast/core/vocabulary/add';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import type { BookView } from '../../hooks/useBookView';
 import { EmptyState } from '../ui/StateView';
 
@@ -14,13 +13,11 @@ export function NoMatch({ view, onAdd }: { view: BookView; onAdd(word: string): 
     ? { label: t('book.noMatch.add', { word }), onPress: () => onAdd(word) }
     : undefined;
   return (
-    <ScrollView keyboardShouldPersistTaps="handled">
-      <EmptyState
-        icon="search-outline"
-        title={t('book.noMatch.title')}
-        hint={t('book.noMatch.hint')}
-        action={Object.values(view.filter).some(Boolean) ? clear : add}
-      />
-    </ScrollView>
+    <EmptyState
+      icon="search-outline"
+      title={t('book.noMatch.title')}
+      hint={t('book.noMatch.hint')}
+      action={Object.values(view.filter).some(Boolean) ? clear : add}
+    />
   );
 }

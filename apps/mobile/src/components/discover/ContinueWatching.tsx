@@ -1,11 +1,12 @@
 import type { VideoItem } from '@english-podcast/core/wire/catalog';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useShelf } from '../../hooks/useShelf';
 import { useWatchState } from '../../hooks/useWatchState';
 import { formatClock } from '../../lib/format';
 import { colors, radius, space } from '../../lib/theme';
+import { Beside } from '../ui/Beside';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -19,16 +20,17 @@ function StartedVideo({ video, style }: Placement & { video: VideoItem }) {
   const time = formatClock(useWatchState(video).leftMs);
   return (
     <Card onPress={() => navigation.navigate('Player', { videoId: video.id })} style={[styles.card, style]}>
-      <Thumbnail video={video} style={styles.thumbnail} />
-      <View style={styles.titles}>
+      <Beside
+        leading={<Thumbnail video={video} style={styles.thumbnail} />}
+        trailing={<Icon name="play-circle" size={32} color={colors.primary} />}
+      >
         <Text variant="caption" color={colors.primary}>
           {t('discover.mine.started.title')} · {t('discover.video.timeLeft', { time })}
         </Text>
         <Text variant="label" numberOfLines={2}>
           {video.title}
         </Text>
-      </View>
-      <Icon name="play-circle" size={32} color={colors.primary} />
+      </Beside>
     </Card>
   );
 }
@@ -40,7 +42,6 @@ export function ContinueWatching({ style }: Placement) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: space.sm },
+  card: { padding: space.sm },
   thumbnail: { width: 96, borderRadius: radius.sm },
-  titles: { flex: 1 },
 });

@@ -2,11 +2,12 @@ import type { VideoItem } from '@english-podcast/core/wire/catalog';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../hooks/useLanguage';
-import { isRemoved } from '../../hooks/usePlaybackUrl';
 import { useVideo } from '../../hooks/useVideo';
 import { useWatchState } from '../../hooks/useWatchState';
+import { isRemoved } from '../../lib/api';
 import { colors, radius, space } from '../../lib/theme';
 import { putRecord } from '../../stores/activity';
+import { Beside } from '../ui/Beside';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { EmptyState } from '../ui/StateView';
@@ -72,15 +73,12 @@ export function VideoDetailsSheet({ video: listed, onClose, onPlay }: Props) {
 
   return (
     <Sheet title={video.title} onClose={onClose} footer={footer}>
-      <View style={styles.summary}>
-        <Thumbnail video={video} style={styles.thumbnail} />
-        <View style={styles.titles}>
-          {video.titleZh ? <Text variant="strong">{video.titleZh}</Text> : null}
-          <Text variant="small" color={colors.muted}>
-            {`${t(`discover.filters.levels.${video.level}`)}\n${channelOf(video, t)}`}
-          </Text>
-        </View>
-      </View>
+      <Beside leading={<Thumbnail video={video} style={styles.thumbnail} />}>
+        {video.titleZh ? <Text variant="strong">{video.titleZh}</Text> : null}
+        <Text variant="small" color={colors.muted}>
+          {`${t(`discover.filters.levels.${video.level}`)}\n${channelOf(video, t)}`}
+        </Text>
+      </Beside>
       {reason ? (
         <View style={styles.reason}>
           <Text variant="caption" color={colors.primary}>
@@ -97,9 +95,7 @@ export function VideoDetailsSheet({ video: listed, onClose, onPlay }: Props) {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: space.row },
   thumbnail: { width: ROW_THUMBNAIL_WIDTH, borderRadius: radius.sm },
-  titles: { flex: 1 },
   reason: {
     padding: space.row,
     backgroundColor: colors.primaryTint,

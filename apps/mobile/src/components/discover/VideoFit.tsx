@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../lib/theme';
 import { usePreference } from '../../stores/activity';
-import { StatTile } from '../ui/StatTile';
+import { StatTile, StatTiles } from '../ui/StatTile';
 import { Text } from '../ui/Text';
 import { FIT_TONES } from './VideoLabels';
 
@@ -14,7 +14,7 @@ export function VideoFit({ video: { forMe, wordsPerMinute } }: { video: VideoIte
   const dueWords = [...forMe.dueWords, ...(forMe.dueCount > forMe.dueWords.length ? ['…'] : [])];
   return (
     <View style={styles.fit}>
-      <View style={styles.tiles}>
+      <StatTiles>
         <StatTile
           tone={FIT_TONES[fitOf(forMe.knownPercent)]}
           value={`${forMe.knownPercent}%`}
@@ -24,7 +24,7 @@ export function VideoFit({ video: { forMe, wordsPerMinute } }: { video: VideoIte
         {wordsPerMinute !== null && (
           <StatTile tone="indigo" value={wordsPerMinute} label={t('discover.details.speed')} />
         )}
-      </View>
+      </StatTiles>
       {dueWords.length > 0 && (
         <Text variant="label" color={colors.warning}>
           {t('discover.details.dueWords', { words: dueWords.join(', ') })}
@@ -39,5 +39,4 @@ export function VideoFit({ video: { forMe, wordsPerMinute } }: { video: VideoIte
 
 const styles = StyleSheet.create({
   fit: { gap: space.sm },
-  tiles: { flexDirection: 'row', gap: space.sm },
 });

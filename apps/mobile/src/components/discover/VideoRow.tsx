@@ -5,6 +5,7 @@ import { useLanguage } from '../../hooks/useLanguage';
 import type { VideoActions } from '../../hooks/useVideoActions';
 import { colors, radius, space } from '../../lib/theme';
 import type { ListedVideo } from '../../services/videoCache';
+import { Beside } from '../ui/Beside';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -29,22 +30,22 @@ export const VideoRow = memo(function VideoRow({ video, actions, showsReason }: 
     <Card testID="video-row" style={styles.card}>
       <View>
         <Touchable disabled={isUnavailable} onPress={() => actions.play(video)} style={styles.body}>
-          <View style={styles.summary}>
-            <Thumbnail video={video} style={[styles.thumbnail, isUnavailable && styles.faded]} />
-            <View style={styles.titles}>
-              <Text variant="label" numberOfLines={2} style={styles.title}>
-                {video.title}
+          <Beside
+            align="flex-start"
+            leading={<Thumbnail video={video} style={[styles.thumbnail, isUnavailable && styles.faded]} />}
+          >
+            <Text variant="label" numberOfLines={2} style={styles.title}>
+              {video.title}
+            </Text>
+            {video.titleZh ? (
+              <Text variant="small" numberOfLines={1}>
+                {video.titleZh}
               </Text>
-              {video.titleZh ? (
-                <Text variant="small" numberOfLines={1}>
-                  {video.titleZh}
-                </Text>
-              ) : null}
-              <Text variant="caption" color={colors.muted} numberOfLines={2}>
-                {bylineOf(video, t)}
-              </Text>
-            </View>
-          </View>
+            ) : null}
+            <Text variant="caption" color={colors.muted} numberOfLines={2}>
+              {bylineOf(video, t)}
+            </Text>
+          </Beside>
           {reason ? (
             <Text variant="small" color={colors.muted} numberOfLines={2}>
               {reason}
@@ -62,9 +63,7 @@ export const VideoRow = memo(function VideoRow({ video, actions, showsReason }: 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, marginHorizontal: space.md, marginTop: space.sm },
   body: { gap: space.sm, padding: space.row, paddingBottom: space.row - 2 },
-  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: space.row },
   thumbnail: { width: ROW_THUMBNAIL_WIDTH, maxWidth: '40%', borderRadius: radius.sm },
   faded: { opacity: 0.35 },
-  titles: { flex: 1, marginTop: -2 },
   title: { fontSize: 15, fontWeight: '600' },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../hooks/useLanguage';
 import { colors, radius, space, tones } from '../../lib/theme';
 import { Illustration } from '../lessons/Illustration';
+import { Beside } from '../ui/Beside';
 import { Text } from '../ui/Text';
 
 export function Prompt({ game, question: { prompt, scene } }: { game: GameKind; question: Question }) {
@@ -13,17 +14,18 @@ export function Prompt({ game, question: { prompt, scene } }: { game: GameKind; 
   return (
     <>
       {scene && (
-        <View style={styles.setting}>
-          <View aria-hidden style={styles.picture}>
-            <Illustration lesson={scene.lesson} />
-          </View>
-          <View style={styles.place}>
-            <Text variant="label">{language === 'zh' ? scene.lesson.titleZh : scene.lesson.title}</Text>
-            <Text variant="caption" color={colors.muted}>
-              {t(`lessons.countries.${scene.lesson.country}`)}
-            </Text>
-          </View>
-        </View>
+        <Beside
+          leading={
+            <View aria-hidden style={styles.picture}>
+              <Illustration lesson={scene.lesson} />
+            </View>
+          }
+        >
+          <Text variant="label">{language === 'zh' ? scene.lesson.titleZh : scene.lesson.title}</Text>
+          <Text variant="caption" color={colors.muted}>
+            {t(`lessons.countries.${scene.lesson.country}`)}
+          </Text>
+        </Beside>
       )}
       <View style={styles.panel}>
         <Text variant="small" color={colors.muted} centered>
@@ -43,8 +45,6 @@ export function Prompt({ game, question: { prompt, scene } }: { game: GameKind; 
 }
 
 const styles = StyleSheet.create({
-  setting: { flexDirection: 'row', alignItems: 'center', gap: space.row },
   picture: { width: 112 },
-  place: { flex: 1 },
   panel: { gap: space.sm, padding: space.md, backgroundColor: tones.blue.fill, borderRadius: radius.md },
 });

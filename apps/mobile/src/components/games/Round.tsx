@@ -3,14 +3,11 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { type Score, useGame } from '../../hooks/useGame';
-import { colors } from '../../lib/theme';
 import { feelSelection } from '../../services/haptics';
-import { Button } from '../ui/Button';
+import { AnswerBar } from '../ui/AnswerBar';
 import { Card } from '../ui/Card';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Screen } from '../ui/Screen';
-import { Text } from '../ui/Text';
-import { Verdict } from '../ui/Verdict';
 import { Choices } from './Choices';
 import { Prompt } from './Prompt';
 import { Tiles } from './Tiles';
@@ -50,22 +47,14 @@ export function Round({ game, roundId, questions, onFinish }: Props) {
     next();
   }
 
-  const footer = isChecked ? (
-    <>
-      <Verdict isRight={isRight} />
-      {explanation ? (
-        <Text variant="small" color={colors.muted} centered>
-          {explanation}
-        </Text>
-      ) : null}
-      <Button
-        variant={isRight ? 'success' : 'filled'}
-        label={t(isLast ? 'games.seeResult' : 'common.continue')}
-        onPress={goOn}
-      />
-    </>
-  ) : (
-    <Button label={t('common.check')} disabled={!isComplete} onPress={check} />
+  const footer = (
+    <AnswerBar
+      isRight={isRight}
+      note={explanation}
+      nextLabel={isLast ? t('games.seeResult') : undefined}
+      onCheck={isComplete ? check : undefined}
+      onNext={goOn}
+    />
   );
 
   return (

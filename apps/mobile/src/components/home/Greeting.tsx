@@ -8,7 +8,7 @@ import { useUser } from '../../stores/account';
 import { usePreference } from '../../stores/activity';
 import { Card } from '../ui/Card';
 import { Pill } from '../ui/Pill';
-import { StatTile } from '../ui/StatTile';
+import { StatTile, StatTiles } from '../ui/StatTile';
 import { Text } from '../ui/Text';
 import { StillFlame } from './StillFlame';
 
@@ -33,10 +33,10 @@ export function Greeting({ litFlame }: { litFlame: ReactNode }) {
           {t(`home.${isActiveToday ? 'doneToday' : nudge}`)}
         </Text>
       </View>
-      <View style={styles.tiles}>
+      <StatTiles>
         <StatTile
           testID="streak-count"
-          tone="amber"
+          tone="purple"
           value={streak?.current}
           label={t('home.streak')}
           symbol={streak?.current ? litFlame : <StillFlame isOut />}
@@ -44,25 +44,24 @@ export function Greeting({ litFlame }: { litFlame: ReactNode }) {
         />
         <StatTile
           testID="word-count"
-          tone="green"
+          tone="blue"
           value={words?.live}
           label={t('home.words')}
           onPress={() => navigation.navigate('Book')}
         />
         <StatTile
           testID="due-count"
-          tone="blue"
+          tone="amber"
           value={words?.due}
           label={t('home.due')}
           onPress={() => navigation.navigate('Review')}
         />
-      </View>
+      </StatTiles>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  name: { flexGrow: 1, flexBasis: '50%' },
-  tiles: { flexDirection: 'row', gap: space.sm },
+  name: { flexGrow: 1 },
 });

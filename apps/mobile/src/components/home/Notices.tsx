@@ -35,8 +35,8 @@ export function ReviewPrompt() {
   if (!due) return null;
   return (
     <Banner
-      tone="blue"
-      icon="time-outline"
+      tone="amber"
+      icon="alarm-outline"
       message={t('home.dueToday', { count: due })}
       action={{ label: t('home.reviewNow'), onPress: () => navigation.navigate('Review') }}
     />
@@ -52,7 +52,7 @@ export function ReminderInvitation() {
   if (status !== 'unasked' || !hasWords) return null;
   return (
     <Banner
-      tone="amber"
+      tone="blue"
       icon="notifications-outline"
       message={t('profile.reminder.invitation', { time })}
       action={{ label: t('profile.reminder.turnOn'), onPress: () => turn('on') }}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StudyLinks } from '../practice/StudyLinks';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 
@@ -15,20 +16,7 @@ export function WaysToLearn() {
         caption={t('home.videos.caption')}
         onPress={() => navigation.navigate('Tabs', { screen: 'Discover' })}
       />
-      <ListRow
-        icon="earth"
-        tone="green"
-        title={t('home.lessons.title')}
-        caption={t('home.lessons.caption')}
-        onPress={() => navigation.navigate('Countries')}
-      />
-      <ListRow
-        icon="chatbubbles"
-        tone="purple"
-        title={t('home.patterns.title')}
-        caption={t('home.patterns.caption')}
-        onPress={() => navigation.navigate('Patterns')}
-      />
+      <StudyLinks />
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import type { Lesson } from '@english-podcast/core/wire/lessons';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { space } from '../../lib/theme';
 import { useActivity } from '../../stores/activity';
 import { Card } from '../ui/Card';
@@ -14,11 +15,15 @@ import { Flag } from './Flag';
 export function CountryCard({ country, lessons }: { country: Country; lessons: Lesson[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const done = useActivity(
     ({ records }) => lessons.filter(({ id }) => valueOf(records, 'lesson', id)).length,
   );
   return (
-    <Card onPress={() => navigation.navigate('Scenes', { country })} style={styles.card}>
+    <Card
+      onPress={() => navigation.navigate('Scenes', { country })}
+      style={[styles.card, isLargeText && styles.wide]}
+    >
       <Flag country={country} />
       <Text variant="strong" centered>
         {t(`lessons.countries.${country}`)}
@@ -46,4 +51,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     borderWidth: 2,
   },
+  wide: { flexBasis: '100%' },
 });

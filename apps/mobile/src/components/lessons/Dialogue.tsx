@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDialogue } from '../../hooks/useDialogue';
 import { useLanguage } from '../../hooks/useLanguage';
+import { mayAnimate } from '../../lib/motion';
 import { space } from '../../lib/theme';
 import { BadgesEarned } from '../practice/BadgesEarned';
 import { Banner } from '../ui/Banner';
@@ -23,8 +24,9 @@ export function Dialogue({ lesson, onDone }: { lesson: Lesson; onDone(): void })
   const [questionTop, setQuestionTop] = useState(0);
   // Where the question and its replies do not both fit, as above a keyboard, the question stays in view.
   const showLatest = useCallback(() => {
-    if (waiting) chat.current?.scrollTo({ y: questionTop - space.sm });
-    else chat.current?.scrollToEnd();
+    const animated = mayAnimate();
+    if (waiting) chat.current?.scrollTo({ y: questionTop - space.sm, animated });
+    else chat.current?.scrollToEnd({ animated });
   }, [waiting, questionTop]);
   useEffect(showLatest, [showLatest]);
   const tally = { used: used.length, total: lesson.words.length };

@@ -36,7 +36,7 @@ function ChosenWord({ lessonId, taught }: { lessonId: string; taught: LessonWord
         compact
         variant="outline"
         icon={isSaved ? 'checkmark' : 'add'}
-        label={t(isSaved ? 'lessons.saved' : 'lessons.add')}
+        label={t(isSaved ? 'book.add.saved' : 'book.add.submit')}
         disabled={isSaved}
         onPress={() => void addByHand(draftFromDictionary(keyWord, 'lesson'))}
       />

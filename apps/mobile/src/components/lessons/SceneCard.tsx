@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../lib/theme';
 import { useActivity } from '../../stores/activity';
+import { Beside } from '../ui/Beside';
 import { Card } from '../ui/Card';
 import { Pill } from '../ui/Pill';
 import { Text } from '../ui/Text';
@@ -19,25 +20,24 @@ export function SceneCard({ lesson }: { lesson: Lesson }) {
       <View aria-hidden>
         <Illustration lesson={lesson} aspectRatio={2.2} />
       </View>
-      <View style={styles.row}>
-        <View style={styles.titles}>
-          <Text variant="strong">{lesson.title}</Text>
-          <Text variant="small" color={colors.muted}>
-            {lesson.titleZh}
-          </Text>
-        </View>
-        {isDone ? (
-          <Pill tone="green" icon="checkmark" label={t('lessons.done')} />
-        ) : (
-          <Pill label={t('lessons.words', { count: lesson.words.length })} />
-        )}
-      </View>
+      <Beside
+        trailing={
+          isDone ? (
+            <Pill tone="green" icon="checkmark" label={t('lessons.done')} />
+          ) : (
+            <Pill label={t('lessons.words', { count: lesson.words.length })} />
+          )
+        }
+      >
+        <Text variant="strong">{lesson.title}</Text>
+        <Text variant="small" color={colors.muted}>
+          {lesson.titleZh}
+        </Text>
+      </Beside>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: space.row },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  titles: { flex: 1 },
 });

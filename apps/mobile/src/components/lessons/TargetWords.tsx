@@ -2,7 +2,9 @@ import type { LessonWord } from '@english-podcast/core/wire/lessons';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, space } from '../../lib/theme';
+import { BAR_TEXT_SCALE } from '../ui/Bar';
 import { Pill } from '../ui/Pill';
+import { TextScaleLimit } from '../ui/Text';
 
 export function TargetWords({ words, used }: { words: LessonWord[]; used: LessonWord[] }) {
   const { t } = useTranslation();
@@ -14,24 +16,26 @@ export function TargetWords({ words, used }: { words: LessonWord[]; used: Lesson
       style={styles.frame}
       contentContainerStyle={styles.words}
     >
-      {words.map((taught) => {
-        const { word } = taught;
-        const isUsed = used.includes(taught);
-        return (
-          <View
-            key={word}
-            accessible
-            role="listitem"
-            aria-label={isUsed ? t('lessons.dialogue.ticked', { word }) : word}
-          >
-            <Pill
-              label={word}
-              tone={isUsed ? 'green' : 'grey'}
-              icon={isUsed ? 'checkmark-circle' : 'ellipse-outline'}
-            />
-          </View>
-        );
-      })}
+      <TextScaleLimit value={BAR_TEXT_SCALE}>
+        {words.map((taught) => {
+          const { word } = taught;
+          const isUsed = used.includes(taught);
+          return (
+            <View
+              key={word}
+              accessible
+              role="listitem"
+              aria-label={isUsed ? t('lessons.dialogue.ticked', { word }) : word}
+            >
+              <Pill
+                label={word}
+                tone={isUsed ? 'green' : 'grey'}
+                icon={isUsed ? 'checkmark-circle' : 'ellipse-outline'}
+              />
+            </View>
+          );
+        })}
+      </TextScaleLimit>
     </ScrollView>
   );
 }

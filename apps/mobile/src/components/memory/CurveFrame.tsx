@@ -60,7 +60,7 @@ export function CurveFrame({ labels, explanation, children }: Props) {
 
 const styles = StyleSheet.create({
   frame: { gap: space.xs },
-  head: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  title: { flex: 1 },
+  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  title: { flexGrow: 1 },
   picture: { width: '100%', aspectRatio: WIDTH / HEIGHT },
 });

@@ -9,11 +9,9 @@ import type { VocabEntry } from '@english-podcast/core/vocabulary/entry';
 import { MASTERED_STAGE } from '@english-podcast/core/vocabulary/schedule';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useDayTime } from '../../hooks/useBook';
-import { space } from '../../lib/theme';
 import { Card } from '../ui/Card';
-import { StatTile } from '../ui/StatTile';
+import { StatTile, StatTiles } from '../ui/StatTile';
 import { BookCurve } from './BookCurve';
 import { ForecastCard } from './ForecastCard';
 import { StageRows } from './StageRows';
@@ -38,7 +36,7 @@ export function MemoryReport({ words }: { words: readonly VocabEntry[] }) {
 
   return (
     <>
-      <View style={styles.tiles}>
+      <StatTiles>
         <StatTile tone="blue" testID="memory-words" value={words.length} label={t('memory.tiles.words')} />
         <StatTile tone="green" testID="memory-mastered" value={mastered} label={t('memory.tiles.mastered')} />
         <StatTile
@@ -47,7 +45,7 @@ export function MemoryReport({ words }: { words: readonly VocabEntry[] }) {
           value={hasRecall ? `${percentOf(recall.overall)}%` : '–'}
           label={t('memory.tiles.recall')}
         />
-      </View>
+      </StatTiles>
       <WeekCard week={week} />
       <Card>
         <BookCurve words={words} />
@@ -74,7 +72,3 @@ export function MemoryReport({ words }: { words: readonly VocabEntry[] }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', gap: space.sm },
-});

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDayWords } from '../../hooks/useDayWords';
 import { colors, radius, space } from '../../lib/theme';
+import { Bar } from '../ui/Bar';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -38,7 +39,7 @@ export function WeekCard({ week }: { week: WeekDay[] }) {
           {t('memory.week.answers', { count: total })}
         </Text>
       </View>
-      <View style={styles.days}>
+      <Bar style={styles.days}>
         {week.map((day) => (
           <View
             key={day.start}
@@ -53,7 +54,7 @@ export function WeekCard({ week }: { week: WeekDay[] }) {
             </Text>
           </View>
         ))}
-      </View>
+      </Bar>
     </Card>
   );
 }

@@ -8,6 +8,7 @@ import type { Playback } from '../../services/playback';
 import { Text } from '../ui/Text';
 
 const STEP_MS = 5000;
+const KEY_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowDown: -1, ArrowRight: 1, ArrowUp: 1 };
 const THUMB = 14;
 
 interface Props {
@@ -32,6 +33,11 @@ export function SeekBar({ playback, startMs = 0, endMs }: Props) {
   const timeUnder = ({ nativeEvent }: GestureResponderEvent) =>
     Math.round(Math.min(1, Math.max(0, nativeEvent.locationX / width)) * lengthMs);
 
+  const step = (direction: number | undefined) =>
+    direction && playback?.seek(startMs + shownMs + direction * STEP_MS);
+  // Only a browser reports keys.
+  const arrowKeys = { onKeyDown: ({ key }: { key: string }) => step(KEY_STEPS[key]) };
+
   return (
     <View style={styles.row}>
       <Text variant="caption" color={colors.muted} style={styles.clock}>
@@ -39,6 +45,8 @@ export function SeekBar({ playback, startMs = 0, endMs }: Props) {
       </Text>
       <View
         accessible
+        tabIndex={0}
+        {...(arrowKeys as object)}
         role="slider"
         aria-label={t('player.position')}
         aria-valuemin={0}
@@ -46,9 +54,7 @@ export function SeekBar({ playback, startMs = 0, endMs }: Props) {
         aria-valuenow={Math.round(shownMs / 1000)}
         aria-valuetext={formatClock(shownMs)}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent }) =>
-          playback?.seek(startMs + shownMs + (nativeEvent.actionName === 'increment' ? STEP_MS : -STEP_MS))
-        }
+        onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName === 'increment' ? 1 : -1)}
         onLayout={({ nativeEvent }) => setWidth(Math.max(1, nativeEvent.layout.width))}
         onStartShouldSetResponder={() => true}
         onResponderTerminationRequest={() => false}

@@ -5,8 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useKaraoke } from '../../hooks/useKaraoke';
 import type { SubtitleMode } from '../../hooks/useSubtitleMode';
+import { mayAnimate } from '../../lib/motion';
 import { colors, radius, shadows, space } from '../../lib/theme';
 import type { Playback } from '../../services/playback';
+import { Bar } from '../ui/Bar';
 import { Button } from '../ui/Button';
 import { type LineActions, SubtitleRow } from './SubtitleRow';
 
@@ -52,7 +54,7 @@ export const SubtitleList = memo(function SubtitleList({
     jump();
     const unsubscribe = karaoke.subscribe(({ line }, before) => {
       if (Math.abs(line - before.line) > NEARBY_LINES) jump();
-      else if (line !== before.line) void scrollToActive(true);
+      else if (line !== before.line) void scrollToActive(mayAnimate());
     });
     return () => {
       hasStopped = true;
@@ -99,14 +101,17 @@ export const SubtitleList = memo(function SubtitleList({
         {...handScrolling}
       />
       {!isFollowing && (
-        <Button
-          compact
-          variant="outline"
-          icon="locate"
-          label={t('player.follow')}
-          onPress={() => setFollowing(true)}
-          style={styles.follow}
-        />
+        <Bar style={styles.place}>
+          {' '}
+          <Button
+            compact
+            variant="outline"
+            icon="locate"
+            label={t('player.follow')}
+            onPress={() => setFollowing(true)}
+            style={styles.follow}
+          />
+        </Bar>
       )}
     </View>
   );
@@ -114,10 +119,8 @@ export const SubtitleList = memo(function SubtitleList({
 
 const styles = StyleSheet.create({
   frame: { flex: 1, backgroundColor: colors.card },
+  place: { position: 'absolute', bottom: space.row, alignSelf: 'center' },
   follow: {
-    position: 'absolute',
-    bottom: space.row,
-    alignSelf: 'center',
     borderRadius: radius.pill,
     boxShadow: shadows.raised,
   },

@@ -29,7 +29,7 @@ export function Transcript({ playback, video, track }: Props) {
     () =>
       isStarter ? (
         <View style={styles.header}>
-          <Pill icon="sparkles-outline" label={t('player.starter')} />
+          <Pill icon="sparkles-outline" label={t('discover.video.starter')} />
         </View>
       ) : null,
     [isStarter, t],

@@ -43,7 +43,7 @@ export function LockedTranslation() {
   return (
     <Touchable onPress={() => navigation.navigate('Paywall', { reason: 'subtitles' })} style={styles.locked}>
       <Icon name="lock-closed" size={13} />
-      <Text variant="caption" color={colors.muted}>
+      <Text variant="caption" color={colors.muted} style={styles.words}>
         {t('player.lockedTranslation')}
       </Text>
     </Touchable>
@@ -51,8 +51,10 @@ export function LockedTranslation() {
 }
 
 const styles = StyleSheet.create({
+  words: { flexShrink: 1 },
   locked: {
     alignSelf: 'flex-start',
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { colors } from '../../lib/theme';
 import type { Playback } from '../../services/playback';
+import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -18,10 +19,12 @@ function Skip({ playback, direction }: { playback: Playback | undefined; directi
       onPress={() => playback?.seek(playback.state.positionMs + direction * SKIP_SECONDS * 1000)}
       style={styles.skip}
     >
-      <Text
-        variant="strong"
-        maxFontSizeMultiplier={1.3}
-      >{`${direction > 0 ? '+' : '−'}${SKIP_SECONDS}s`}</Text>
+      <View style={[styles.arrow, direction < 0 && styles.mirrored]}>
+        <Icon name="reload-outline" size={34} color={colors.text} />
+      </View>
+      <Text variant="caption" maxFontSizeMultiplier={1} style={styles.seconds}>
+        {SKIP_SECONDS}
+      </Text>
     </Touchable>
   );
 }
@@ -62,5 +65,8 @@ export function Transport({ playback, before, after }: Props) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly' },
   skip: { alignItems: 'center', justifyContent: 'center' },
+  arrow: { position: 'absolute' },
+  mirrored: { transform: [{ scaleX: -1 }] },
+  seconds: { fontWeight: '700' },
   play: { width: 54, height: 54, backgroundColor: colors.primary },
 });

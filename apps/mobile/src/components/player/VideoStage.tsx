@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { VideoView } from 'expo-video';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { colors, space } from '../../lib/theme';
 import type { Playback } from '../../services/playback';
+import { Bar } from '../ui/Bar';
 import { Button } from '../ui/Button';
+import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
 
 interface Props {
@@ -14,20 +17,22 @@ interface Props {
   isCapped: boolean;
   hasNoSource: boolean;
   onRetry(): void;
+  /** Lies over the picture, where it takes no room from the subtitles. */
+  children: ReactNode;
 }
 
 function Notice({ message, label, onPress }: { message: string; label: string; onPress(): void }) {
   return (
-    <View style={[styles.cover, styles.notice]}>
+    <Bar style={[styles.cover, styles.notice]}>
       <Text role="alert" variant="strong" color={colors.inverse} centered>
         {message}
       </Text>
       <Button variant="outline" compact label={label} onPress={onPress} />
-    </View>
+    </Bar>
   );
 }
 
-export function VideoStage({ playback, isCapped, hasNoSource, onRetry }: Props) {
+export function VideoStage({ playback, isCapped, hasNoSource, onRetry, children }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
@@ -36,7 +41,7 @@ export function VideoStage({ playback, isCapped, hasNoSource, onRetry }: Props) 
   function overlay() {
     if (isCapped) {
       const upgrade = () => navigation.navigate('Paywall', { reason: 'episodes' });
-      return <Notice message={t('player.capped')} label={t('common.unlock')} onPress={upgrade} />;
+      return <Notice message={t('paywall.reasons.episodes')} label={t('common.unlock')} onPress={upgrade} />;
     }
     if (hasNoSource || status === 'failed') {
       const message = t(isOnline ? 'player.cannotPlay' : 'player.needsNetwork');
@@ -45,7 +50,7 @@ export function VideoStage({ playback, isCapped, hasNoSource, onRetry }: Props) 
     const toggle = () => (playback?.state.isPlaying ? playback.pause() : playback?.play());
     return (
       <Pressable aria-hidden tabIndex={-1} onPress={toggle} style={styles.cover}>
-        {status === 'loading' && <ActivityIndicator size="large" color={colors.inverse} />}
+        {status === 'loading' && <Spinner size="large" color={colors.inverse} />}
       </Pressable>
     );
   }
@@ -56,12 +61,14 @@ export function VideoStage({ playback, isCapped, hasNoSource, onRetry }: Props) 
         <VideoView player={playback.player} nativeControls={false} playsInline style={styles.video} />
       )}
       {overlay()}
+      <ScrollView style={styles.over}>{children}</ScrollView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { width: '100%', maxHeight: '45%', aspectRatio: 16 / 9, backgroundColor: colors.video },
+  stage: { width: '100%', maxHeight: '42%', aspectRatio: 16 / 9, backgroundColor: colors.video },
+  over: { position: 'absolute', right: 0, bottom: 0, left: 0, maxHeight: '100%' },
   video: { width: '100%', height: '100%' },
   cover: {
     position: 'absolute',

@@ -2,6 +2,7 @@ import { PASS_LANGUAGES } from '@english-podcast/core/podcasts/passes';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space, tones } from '../../lib/theme';
+import { Bar } from '../ui/Bar';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -18,7 +19,7 @@ interface Props {
 export function PassIndicator({ current, open, onPress }: Props) {
   const { t } = useTranslation();
   return (
-    <View style={styles.frame}>
+    <Bar style={styles.frame}>
       <View role="radiogroup" aria-label={t('podcast.passes')} style={styles.row}>
         {PASS_LANGUAGES.map((code, index) => {
           const number = index + 1;
@@ -56,7 +57,7 @@ export function PassIndicator({ current, open, onPress }: Props) {
       <Text variant="small" color={colors.muted} centered>
         {t(`podcast.hints.${HINTS[current - 1] ?? 'pass1'}`)}
       </Text>
-    </View>
+    </Bar>
   );
 }
 

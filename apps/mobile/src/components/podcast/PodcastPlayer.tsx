@@ -8,13 +8,14 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { usePodcastPlayback } from '../../hooks/usePodcastPlayback';
 import type { PodcastSource } from '../../hooks/usePodcastSource';
-import { colors, space } from '../../lib/theme';
+import { space } from '../../lib/theme';
 import { getIsPro } from '../../stores/entitlement';
 import { showToast } from '../../stores/toast';
 import { SeekBar } from '../player/SeekBar';
 import { SpeedButton } from '../player/SpeedButton';
 import { Transport } from '../player/Transport';
 import { Banner } from '../ui/Banner';
+import { Footer } from '../ui/Footer';
 import { Locked } from '../ui/Locked';
 import { Ending } from './Ending';
 import { EpisodeNotes } from './EpisodeNotes';
@@ -66,7 +67,7 @@ export function PodcastPlayer({ source, awaitsLastPass, onRetry }: Props) {
     retry();
   }
 
-  if (isCapped) return <Locked title={t('player.capped')} hint={t('podcast.cappedHint')} reason="episodes" />;
+  if (isCapped) return <Locked hint={t('podcast.cappedHint')} reason="episodes" />;
   return (
     <>
       {playback && (
@@ -83,7 +84,7 @@ export function PodcastPlayer({ source, awaitsLastPass, onRetry }: Props) {
           <EpisodeNotes episode={episode} />
         </Transcript>
       )}
-      <View style={styles.controls}>
+      <Footer inContent>
         {hasFailed && (
           <Banner
             tone="red"
@@ -92,26 +93,21 @@ export function PodcastPlayer({ source, awaitsLastPass, onRetry }: Props) {
             action={{ label: t('common.retry'), onPress: tryAgain }}
           />
         )}
-        <SeekBar playback={playback} startMs={pass?.startMs} endMs={pass?.endMs ?? episode.durationMs} />
-        <Transport
-          playback={playback}
-          before={<SpeedButton playback={playback} />}
-          after={<View style={styles.balance} />}
-        />
-      </View>
+        <View style={styles.controls}>
+          <SeekBar playback={playback} startMs={pass?.startMs} endMs={pass?.endMs ?? episode.durationMs} />
+          <Transport
+            playback={playback}
+            before={<SpeedButton playback={playback} />}
+            after={<View style={styles.balance} />}
+          />
+        </View>
+      </Footer>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   hidden: { position: 'absolute', width: 1, height: 1, opacity: 0, overflow: 'hidden' },
-  controls: {
-    paddingTop: space.xs,
-    paddingHorizontal: space.md,
-    paddingBottom: space.row,
-    backgroundColor: colors.card,
-    borderTopColor: colors.border,
-    borderTopWidth: 1,
-  },
+  controls: { marginTop: -space.sm },
   balance: { width: 56 },
 });

@@ -3,13 +3,14 @@ import type { TranscriptLine } from '@english-podcast/core/wire/podcasts';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
+import { mayAnimate } from '../../lib/motion';
 import { colors, radius, space, tones } from '../../lib/theme';
 import type { Playback } from '../../services/playback';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-/** Room above the spoken line, so that the one before it stays in view. */
-const RESTING_OFFSET = 110;
+/** The share of the list's height above the spoken line, so that the one before it stays in view. */
+const RESTING_PLACE = 0.2;
 const LEFT_ALONE_MS = 6000;
 
 interface Props {
@@ -23,12 +24,13 @@ export function Transcript({ playback, lines, children }: Props) {
   const spoken = usePlaybackState(playback, ({ positionMs }) => Math.max(0, lastStarted(lines, positionMs)));
   const list = useRef<ScrollView>(null);
   const handledAt = useRef(0);
+  const height = useRef(0);
   const [tops, setTops] = useState<Record<number, number>>({});
   const top = tops[spoken ?? 0];
 
   useEffect(() => {
     if (top === undefined || Date.now() - handledAt.current < LEFT_ALONE_MS) return;
-    list.current?.scrollTo({ y: Math.max(0, top - RESTING_OFFSET) });
+    list.current?.scrollTo({ y: Math.max(0, top - height.current * RESTING_PLACE), animated: mayAnimate() });
   }, [top]);
 
   const leaveAlone = () => (handledAt.current = Date.now());
@@ -36,7 +38,12 @@ export function Transcript({ playback, lines, children }: Props) {
   const handScrolling = { onScrollBeginDrag: leaveAlone, onTouchMove: leaveAlone, onWheel: leaveAlone };
 
   return (
-    <ScrollView ref={list} contentContainerStyle={styles.content} {...handScrolling}>
+    <ScrollView
+      ref={list}
+      onLayout={({ nativeEvent }) => (height.current = nativeEvent.layout.height)}
+      contentContainerStyle={styles.content}
+      {...handScrolling}
+    >
       {lines.map(({ speaker, text, startMs }, index) => {
         const tone = tones[speaker === 'A' ? 'purple' : 'blue'];
         return (

@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useAchievements } from '../../hooks/useAchievements';
-import { space } from '../../lib/theme';
 import { StillFlame } from '../home/StillFlame';
-import { StatTile } from '../ui/StatTile';
+import { StatTile, StatTiles } from '../ui/StatTile';
 import { BadgeRow } from './BadgeRow';
 import { Section } from './Section';
 
@@ -12,28 +10,24 @@ export function Achievements() {
   const { streak, badges } = useAchievements();
   return (
     <Section icon="trophy" title={t('profile.achievements')}>
-      <View style={styles.tiles}>
+      <StatTiles>
         <StatTile
           testID="current-streak"
-          tone="amber"
+          tone="purple"
           value={streak?.current}
           label={t('home.streak')}
           symbol={<StillFlame isOut={!streak?.current} />}
         />
         <StatTile
           testID="longest-streak"
-          tone="purple"
+          tone="indigo"
           value={streak?.longest}
           label={t('profile.longest')}
         />
-      </View>
+      </StatTiles>
       {badges.map((badge) => (
         <BadgeRow key={badge.code} badge={badge} />
       ))}
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', gap: space.sm },
-});

@@ -7,6 +7,7 @@ import { formatDate } from '../../lib/format';
 import { colors, space } from '../../lib/theme';
 import { useUser } from '../../stores/account';
 import { useEntitlement } from '../../stores/entitlement';
+import { Beside } from '../ui/Beside';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/Icon';
@@ -29,24 +30,25 @@ export function Membership() {
 
   return (
     <Card>
-      <View style={styles.row}>
-        <IconTile name="person" tone="indigo" size={48} />
-        <View style={styles.identity}>
-          {user?.displayName ? (
-            <Text variant="title" numberOfLines={1}>
-              {user.displayName}
-            </Text>
-          ) : null}
-          <Text variant="small" color={colors.muted} numberOfLines={1}>
-            {email ?? t('profile.withApple')}
+      <Beside
+        leading={<IconTile name="person" tone="indigo" size={48} />}
+        trailing={
+          isPro ? (
+            <Pill tone="amber" icon="diamond" label={t('profile.pro')} />
+          ) : (
+            <Pill label={t('profile.free')} />
+          )
+        }
+      >
+        {user?.displayName ? (
+          <Text variant="title" numberOfLines={1}>
+            {user.displayName}
           </Text>
-        </View>
-        {isPro ? (
-          <Pill tone="amber" icon="diamond" label={t('profile.pro')} />
-        ) : (
-          <Pill label={t('profile.free')} />
-        )}
-      </View>
+        ) : null}
+        <Text variant="small" color={colors.muted} numberOfLines={1}>
+          {email ?? t('profile.withApple')}
+        </Text>
+      </Beside>
       <Text variant="small" color={colors.muted}>
         {isPro ? proTerm : t('profile.freeTerms')}
       </Text>
@@ -73,8 +75,6 @@ export function Membership() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.row },
-  identity: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   action: { flexGrow: 1, flexShrink: 1 },
 });

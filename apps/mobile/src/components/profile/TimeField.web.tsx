@@ -1,5 +1,5 @@
 import type { CSSProperties } from 'react';
-import { colors, radius, space, TOUCH_TARGET, typography } from '../../lib/theme';
+import { colors, radius, space, TOUCH_TARGET } from '../../lib/theme';
 import type { TimeFieldProps } from './TimeField';
 
 export function TimeField({ label, time, onChange }: TimeFieldProps) {
@@ -20,7 +20,7 @@ const style: CSSProperties = {
   minHeight: TOUCH_TARGET,
   paddingInline: space.row,
   fontFamily: 'system-ui',
-  fontSize: typography.body.fontSize,
+  fontSize: '1rem',
   color: colors.text,
   backgroundColor: colors.card,
   border: `1px solid ${colors.inputBorder}`,

@@ -1,11 +1,12 @@
 import type { Clip } from '@english-podcast/core/words/clip';
 import { VideoView } from 'expo-video';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useClip } from '../../hooks/useClip';
 import { colors, radius, space } from '../../lib/theme';
 import { stopSound } from '../../services/sound';
 import { Icon } from '../ui/Icon';
+import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -26,8 +27,8 @@ export function ClipView({ clip, onUnavailable }: { clip: Clip; onUnavailable():
         <VideoView player={clipPlayer.player} nativeControls={false} playsInline style={styles.video} />
       )}
       {status === 'loading' ? (
-        <View style={[styles.cover, styles.loading]}>
-          <ActivityIndicator aria-label={t('common.loading')} color={colors.inverse} />
+        <View role="img" aria-label={t('common.loading')} style={[styles.cover, styles.loading]}>
+          <Spinner color={colors.inverse} />
         </View>
       ) : (
         <Touchable aria-label={t('review.replayClip')} onPress={replay} style={[styles.cover, styles.corner]}>

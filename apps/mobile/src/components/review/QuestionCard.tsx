@@ -106,7 +106,7 @@ export function QuestionCard({
 }
 
 const styles = StyleSheet.create({
-  task: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  task: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   ways: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly', marginVertical: -space.xs },
-  instruction: { flex: 1 },
+  instruction: { flexGrow: 1 },
 });

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useBook, useBookCounts } from '../../hooks/useBook';
 import { useDayWords } from '../../hooks/useDayWords';
 import { colors, space } from '../../lib/theme';
+import { Beside } from '../ui/Beside';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/Icon';
@@ -30,19 +31,24 @@ export function ReviewCard() {
 
   return (
     <Card>
-      <View style={styles.head}>
-        <IconTile name={due > 0 ? 'alarm' : 'checkmark-done'} tone={due > 0 ? 'amber' : 'green'} size={48} />
-        <View style={styles.words}>
-          <Text role="heading" variant="title">
-            {due > 0
-              ? t('review.dueCount', { count: due })
-              : t(counts ? 'review.nothingDue' : 'review.title.due')}
-          </Text>
-          <Text variant="small" color={colors.muted}>
-            {caption()}
-          </Text>
-        </View>
-      </View>
+      <Beside
+        leading={
+          <IconTile
+            name={due > 0 ? 'alarm' : 'checkmark-done'}
+            tone={due > 0 ? 'amber' : 'green'}
+            size={48}
+          />
+        }
+      >
+        <Text role="heading" variant="title">
+          {due > 0
+            ? t('review.dueCount', { count: due })
+            : t(counts ? 'review.nothingDue' : 'review.title.due')}
+        </Text>
+        <Text variant="small" color={colors.muted}>
+          {caption()}
+        </Text>
+      </Beside>
       <Button
         variant={due > 0 ? 'filled' : 'outline'}
         label={t(canOnlyPractise ? 'review.practiseEarly' : 'review.start')}
@@ -59,7 +65,7 @@ export function ReviewCard() {
         <Button
           variant="text"
           compact
-          icon="stats-chart-outline"
+          icon="analytics-outline"
           label={t('memory.title')}
           onPress={() => navigation.navigate('Memory')}
         />
@@ -69,8 +75,6 @@ export function ReviewCard() {
 }
 
 const styles = StyleSheet.create({
-  head: { flexDirection: 'row', alignItems: 'center', gap: space.row },
-  words: { flex: 1 },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -5,16 +5,18 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollView } from 'react-native';
 import { useBookCounts } from '../../hooks/useBook';
+import { useDayWords } from '../../hooks/useDayWords';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useReply } from '../../hooks/useReply';
 import { useReview } from '../../hooks/useReview';
+import { mayAnimate } from '../../lib/motion';
 import { stopSound } from '../../services/sound';
 import { useVocabulary } from '../../stores/vocabulary';
+import { AnswerBar } from '../ui/AnswerBar';
 import { Banner } from '../ui/Banner';
 import { IconButton } from '../ui/IconButton';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Screen } from '../ui/Screen';
-import { AnswerBar } from './AnswerBar';
 import { NothingDue } from './NothingDue';
 import { QuestionCard } from './QuestionCard';
 import { ResultActions, ReviewResult } from './ReviewResult';
@@ -34,6 +36,7 @@ export function ReviewRun({ book, actions, firstMode }: Props) {
   );
   const { reply, setReply, verdict } = useReply(question, serial);
   const [isQuiet, setQuiet] = useState(false);
+  const { relativeDay } = useDayWords();
   const isOnline = useIsOnline();
   const due = useBookCounts()?.due ?? 0;
   const cannotSave = useVocabulary((state) => state.cannotSave);
@@ -44,7 +47,9 @@ export function ReviewRun({ book, actions, firstMode }: Props) {
     scroll.current?.scrollTo({ y: 0, animated: false });
   }, [serial, isRight]);
   useEffect(() => {
-    const showField = Keyboard.addListener('keyboardDidShow', () => scroll.current?.scrollToEnd());
+    const showField = Keyboard.addListener('keyboardDidShow', () =>
+      scroll.current?.scrollToEnd({ animated: mayAnimate() }),
+    );
     return () => showField.remove();
   }, []);
 
@@ -79,6 +84,8 @@ export function ReviewRun({ book, actions, firstMode }: Props) {
 
   const { done, total, share } = progressOf(batch);
   const progress = t('review.progress', { done, total });
+  const after = last?.answer?.after;
+  const outcome = after && t('review.returns', { stage: after.stage, when: relativeDay(after.dueAt) });
   const submit = verdict === undefined ? undefined : () => check(verdict);
   return (
     <Screen
@@ -95,7 +102,7 @@ export function ReviewRun({ book, actions, firstMode }: Props) {
           {undoButton}
         </>
       }
-      footer={<AnswerBar isRight={isRight} answer={last?.answer} onCheck={submit} onNext={next} />}
+      footer={<AnswerBar isRight={isRight} note={outcome} onCheck={submit} onNext={next} />}
     >
       <ProgressBar label={progress} share={share} />
       {saveWarning}

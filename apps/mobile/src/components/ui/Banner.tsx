@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { radius, space, type Tone, tones } from '../../lib/theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -13,16 +14,23 @@ interface Props {
 
 export function Banner({ tone, icon, message, action }: Props) {
   const { fill, border, strong, text } = tones[tone];
+  const isStacked = useIsLargeText();
   return (
     <View
       role={tone === 'red' ? 'alert' : 'status'}
       style={[styles.banner, { backgroundColor: fill, borderColor: border }]}
     >
-      <Icon name={icon} color={strong} />
-      <Text variant="small" color={text} style={styles.message}>
-        {message}
-      </Text>
-      {action && <Button variant="text" compact {...action} style={styles.action} />}
+      <View style={styles.icon}>
+        <Icon name={icon} color={strong} />
+      </View>
+      <View style={[styles.body, isStacked && styles.stacked]}>
+        <Text variant="small" color={text} style={[styles.message, !isStacked && styles.beside]}>
+          {message}
+        </Text>
+        {action && (
+          <Button variant="text" compact {...action} style={[styles.action, !isStacked && styles.narrow]} />
+        )}
+      </View>
     </View>
   );
 }
@@ -30,12 +38,16 @@ export function Banner({ tone, icon, message, action }: Props) {
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
-    alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.row,
     borderRadius: radius.md,
     borderWidth: 1,
   },
-  message: { flex: 1, paddingVertical: space.row },
-  action: { maxWidth: '45%', paddingHorizontal: space.xs },
+  icon: { paddingTop: space.row },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: space.sm },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
+  message: { paddingVertical: space.row },
+  beside: { flex: 1 },
+  action: { paddingHorizontal: space.xs },
+  narrow: { maxWidth: '45%' },
 });

@@ -1,6 +1,7 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radius, space, TOUCH_TARGET } from '../../lib/theme';
 import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -39,7 +40,7 @@ export function Button({
       disabled={isOff}
       style={[styles.button, look, compact && styles.compact, isOff && styles.off, style]}
     >
-      {isBusy ? <ActivityIndicator aria-hidden color={text} /> : icon && <Icon name={icon} color={text} />}
+      {isBusy ? <Spinner color={text} /> : icon && <Icon name={icon} color={text} />}
       <Text variant={compact ? 'label' : 'strong'} color={text} centered style={styles.label}>
         {label}
       </Text>

@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     borderColor: colors.border,
     borderWidth: 1,
-    borderRadius: radius.pill,
+    borderRadius: radius.lg,
   },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
   label: { flexShrink: 1 },

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { colors, space, type Tone } from '../../lib/theme';
 import { Icon, type IconName, IconTile } from './Icon';
 import { Text } from './Text';
@@ -15,9 +16,10 @@ interface Props extends Omit<TouchableProps, 'children'> {
 }
 
 export function ListRow({ title, caption, icon, tone = 'indigo', trailing, style, ...rest }: Props) {
+  const hasRoomForIcon = !useIsLargeText();
   return (
     <Touchable {...rest} style={[styles.row, style]}>
-      {icon && <IconTile name={icon} tone={tone} />}
+      {icon && hasRoomForIcon && <IconTile name={icon} tone={tone} />}
       <View style={styles.words}>
         <Text variant="strong" color={tone === 'red' ? colors.danger : colors.text}>
           {title}

@@ -1,12 +1,13 @@
+import { Image } from 'expo-image';
 import { View } from 'react-native';
+import mark from '../../../assets/mark.svg';
 import { colors } from '../../lib/theme';
-import { Icon } from './Icon';
 
 export function Logo({ size }: { size: number }) {
-  const box = { width: size, height: size, borderRadius: size / 4 };
+  const box = { width: size, height: size, padding: size * 0.17, borderRadius: size / 4 };
   return (
-    <View style={[box, { backgroundColor: colors.primary, alignItems: 'center', justifyContent: 'center' }]}>
-      <Icon name="headset" size={size * 0.6} color={colors.inverse} />
+    <View aria-hidden style={[box, { backgroundColor: colors.primary }]}>
+      <Image source={mark} alt="" contentFit="contain" style={{ flex: 1 }} />
     </View>
   );
 }

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '../../lib/theme';
+import { Bar } from './Bar';
+import { Footer } from './Footer';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -33,7 +35,7 @@ export function Screen(props: Props) {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View style={[styles.header, isTab && styles.tabHeader, { paddingTop: insets.top + space.xs }]}>
+      <Bar style={[styles.header, isTab && styles.tabHeader, { paddingTop: insets.top + space.xs }]}>
         {isTab ? (
           leading
         ) : (
@@ -55,10 +57,11 @@ export function Screen(props: Props) {
           ) : null}
         </View>
         {actions}
-      </View>
+      </Bar>
       {scrolls ? (
         <ScrollView
           ref={scrollRef}
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom: space.md + contentInset }]}
         >
@@ -67,9 +70,7 @@ export function Screen(props: Props) {
       ) : (
         <View style={[styles.fixed, { paddingBottom: contentInset }]}>{children}</View>
       )}
-      {footer ? (
-        <View style={[styles.footer, { paddingBottom: space.row + bottomInset }]}>{footer}</View>
-      ) : null}
+      {footer ? <Footer>{footer}</Footer> : null}
     </KeyboardAvoidingView>
   );
 }
@@ -89,12 +90,4 @@ const styles = StyleSheet.create({
   tabTitle: { fontSize: 20, fontWeight: '700' },
   content: { flexGrow: 1, gap: space.md, padding: space.md },
   fixed: { flex: 1 },
-  footer: {
-    gap: space.sm,
-    paddingTop: space.row,
-    paddingHorizontal: space.md,
-    backgroundColor: colors.card,
-    borderTopColor: colors.border,
-    borderTopWidth: 1,
-  },
 });

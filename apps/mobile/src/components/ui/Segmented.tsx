@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { colors, radius, space } from '../../lib/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -11,8 +12,9 @@ interface Props<Value> {
 }
 
 export function Segmented<Value extends string | number>({ label, options, value, onChange }: Props<Value>) {
+  const mayWrap = useIsLargeText();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, mayWrap && styles.wrapping]}>
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
@@ -21,7 +23,7 @@ export function Segmented<Value extends string | number>({ label, options, value
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isChosen && styles.chosen]}
+            style={[styles.segment, mayWrap ? styles.fitted : styles.equal, isChosen && styles.chosen]}
           >
             <Text variant="label" color={isChosen ? colors.primary : colors.muted} centered>
               {option.label}
@@ -35,8 +37,10 @@ export function Segmented<Value extends string | number>({ label, options, value
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', backgroundColor: colors.track, borderRadius: radius.md },
+  wrapping: { flexWrap: 'wrap' },
+  equal: { flex: 1 },
+  fitted: { flexGrow: 1, maxWidth: '100%' },
   segment: {
-    flex: 1,
     justifyContent: 'center',
     paddingHorizontal: space.xs,
     borderRadius: radius.md,

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, MAX_APP_WIDTH, radius, space } from '../../lib/theme';
+import { Bar } from './Bar';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { Text, TextScaleLimit } from './Text';
 import { ToastHost } from './ToastHost';
 
 interface Props {
@@ -26,11 +27,11 @@ export function Sheet({ title, onClose, footer, children }: Props) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
         <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
-          <View style={styles.header}>
-            <Text role="heading" variant="title" style={styles.title}>
+          <Bar style={styles.header}>
+            <Text role="heading" variant="title" numberOfLines={3} style={styles.title}>
               {title}
             </Text>
             <IconButton
@@ -40,11 +41,11 @@ export function Sheet({ title, onClose, footer, children }: Props) {
               label={t('common.close')}
               onPress={onClose}
             />
-          </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
+          </Bar>
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <TextScaleLimit value={undefined}>{children}</TextScaleLimit>
           </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? <Bar style={styles.footer}>{footer}</Bar> : null}
         </View>
         <ToastHost inSheet />
       </KeyboardAvoidingView>
@@ -58,7 +59,7 @@ const styles = StyleSheet.create({
   sheet: {
     width: '100%',
     maxWidth: MAX_APP_WIDTH,
-    maxHeight: '85%',
+    maxHeight: '92%',
     backgroundColor: colors.card,
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,
@@ -66,5 +67,11 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.md },
   title: { flex: 1 },
   content: { gap: space.md, paddingHorizontal: space.md, paddingBottom: space.md },
-  footer: { gap: space.sm, padding: space.md, borderTopColor: colors.border, borderTopWidth: 1 },
+  footer: {
+    gap: space.sm,
+    paddingVertical: space.row,
+    paddingHorizontal: space.md,
+    borderTopColor: colors.border,
+    borderTopWidth: 1,
+  },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { radius, space, type Tone, tones } from '../../lib/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -15,14 +16,23 @@ interface Props {
   testID?: string;
 }
 
+/** Side by side, or one under the other when the text is large. */
+export function StatTiles({ children }: { children: ReactNode }) {
+  return <View style={[styles.tiles, !useIsLargeText() && styles.row]}>{children}</View>;
+}
+
 export function StatTile({ value, label, tone, symbol, onPress, testID }: Props) {
   const { fill, border, strong, text } = tones[tone];
-  const style = [styles.tile, { backgroundColor: fill, borderColor: border }];
+  const style = [
+    styles.tile,
+    useIsLargeText() ? styles.wide : styles.narrow,
+    { backgroundColor: fill, borderColor: border },
+  ];
   const content = (
     <>
       <View style={styles.figure}>
         {symbol}
-        <Text variant="heading" color={strong} maxFontSizeMultiplier={1.3} testID={testID}>
+        <Text variant="heading" color={strong} testID={testID}>
           {value ?? '–'}
         </Text>
       </View>
@@ -40,13 +50,15 @@ export function StatTile({ value, label, tone, symbol, onPress, testID }: Props)
 }
 
 const styles = StyleSheet.create({
+  tiles: { alignSelf: 'stretch', gap: space.sm },
+  row: { flexDirection: 'row' },
   tile: {
-    flex: 1,
     alignItems: 'center',
     paddingVertical: space.row,
-    paddingHorizontal: space.xs,
     borderRadius: radius.sm,
     borderWidth: 1,
   },
+  narrow: { flex: 1, paddingHorizontal: space.xs },
+  wide: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.row, paddingHorizontal: space.row },
   figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: 2 },
 });

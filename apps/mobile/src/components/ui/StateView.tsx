@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { failureOf } from '../../lib/api';
 import { colors, space } from '../../lib/theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 
 interface EmptyProps {
@@ -16,7 +17,7 @@ interface EmptyProps {
 
 export function EmptyState({ icon, title, hint, action }: EmptyProps) {
   return (
-    <View style={styles.state}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.state}>
       <Icon name={icon} size={48} color={colors.inputBorder} />
       <Text variant="title" centered>
         {title}
@@ -27,7 +28,7 @@ export function EmptyState({ icon, title, hint, action }: EmptyProps) {
         </Text>
       ) : null}
       {action && <Button variant="outline" {...action} style={styles.action} />}
-    </View>
+    </ScrollView>
   );
 }
 
@@ -35,7 +36,7 @@ export function LoadingState() {
   const { t } = useTranslation();
   return (
     <View role="status" style={styles.state}>
-      <ActivityIndicator aria-hidden size="large" color={colors.primary} />
+      <Spinner size="large" color={colors.primary} />
       <Text variant="small" color={colors.muted}>
         {t('common.loading')}
       </Text>
@@ -69,6 +70,6 @@ export function Loaded<Data>({ query, children }: LoadedProps<Data>) {
 }
 
 const styles = StyleSheet.create({
-  state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.xl },
+  state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.lg },
   action: { marginTop: space.sm },
 });

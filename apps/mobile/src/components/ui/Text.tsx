@@ -1,17 +1,31 @@
-import { Text as NativeText, type TextProps } from 'react-native';
+import { createContext, useContext } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { scaledText } from '../../lib/textScale';
 import { colors, typography } from '../../lib/theme';
 
+type Variant = keyof typeof typography;
+
+/** Type that is large already grows less, as in the phones' own scales, so that a word still fits its line. */
+const MAX_SCALES: Partial<Record<Variant, number>> = { display: 1.2, heading: 1.4, title: 1.8 };
+
+/** The most that the text below it may grow, whatever size the learner has chosen. */
+export const TextScaleLimit = createContext<number | undefined>(undefined);
+
 interface Props extends TextProps {
-  variant?: keyof typeof typography;
+  variant?: Variant;
   color?: string;
   centered?: boolean;
 }
 
 export function Text({ variant = 'body', color = colors.text, centered, style, ...rest }: Props) {
-  return (
-    <NativeText
-      {...rest}
-      style={[typography[variant], { color }, centered && { textAlign: 'center' }, style]}
-    />
-  );
+  const limit = useContext(TextScaleLimit);
+  const maxScale = rest.maxFontSizeMultiplier ?? limit ?? MAX_SCALES[variant];
+  const look = [styles.text, typography[variant], { color }, centered && styles.centered, style];
+  return <NativeText {...rest} maxFontSizeMultiplier={maxScale} style={scaledText(look, maxScale)} />;
 }
+
+const styles = StyleSheet.create({
+  // Without these, a browser lets one long word push the text out of its row.
+  text: { minWidth: 0, maxWidth: '100%' },
+  centered: { textAlign: 'center' },
+});

@@ -1,8 +1,9 @@
-import { type Ref, useState } from 'react';
+import { type Ref, useContext, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { scaledText } from '../../lib/textScale';
 import { colors, radius, space, typography } from '../../lib/theme';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { Text, TextScaleLimit } from './Text';
 
 interface Props extends TextInputProps {
   label: string;
@@ -15,6 +16,7 @@ interface Props extends TextInputProps {
 
 export function TextField({ label, hideLabel, icon, error, style, onFocus, onBlur, ...rest }: Props) {
   const [isFocused, setFocused] = useState(false);
+  const maxScale = useContext(TextScaleLimit);
   return (
     <View style={styles.field}>
       {!hideLabel && <Text variant="label">{label}</Text>}
@@ -24,6 +26,8 @@ export function TextField({ label, hideLabel, icon, error, style, onFocus, onBlu
           aria-label={label}
           placeholder={hideLabel ? label : undefined}
           placeholderTextColor={colors.inputBorder}
+          aria-invalid={Boolean(error)}
+          maxFontSizeMultiplier={maxScale}
           {...rest}
           onFocus={(event) => {
             setFocused(true);
@@ -33,7 +37,7 @@ export function TextField({ label, hideLabel, icon, error, style, onFocus, onBlu
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, style]}
+          style={scaledText([styles.input, rest.multiline && styles.growing, style], maxScale)}
         />
       </View>
       {error ? (
@@ -44,6 +48,9 @@ export function TextField({ label, hideLabel, icon, error, style, onFocus, onBlu
     </View>
   );
 }
+
+/** A browser needs to be told that a field of several lines grows with its text. Phones ignore it. */
+const GROWS = { fieldSizing: 'content' };
 
 const styles = StyleSheet.create({
   field: { gap: space.xs },
@@ -58,6 +65,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
   },
   focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
+  growing: { maxHeight: 200, ...GROWS },
   invalid: { borderColor: colors.danger },
   input: {
     flex: 1,

@@ -2,13 +2,11 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { colors, MAX_APP_WIDTH, radius, shadows, space } from '../../lib/theme';
-import { dismissToast, useToast } from '../../stores/toast';
+import { colors, MAX_APP_WIDTH, radius, shadows, space, TAB_BAR_HEIGHT } from '../../lib/theme';
+import { dismissToast, useToast, useToastFloor } from '../../stores/toast';
+import { Bar } from './Bar';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-/** High enough to clear the tab bar, a screen's footer and the player's controls. */
-const ABOVE_BARS = 132;
 
 const useOpenSheets = create(() => 0);
 
@@ -17,6 +15,7 @@ export function ToastHost({ inSheet = false }: { inSheet?: boolean }) {
   const toast = useToast((state) => state.toast);
   const isCovered = useOpenSheets((count) => count > 0 && !inSheet);
   const insets = useSafeAreaInsets();
+  const floor = useToastFloor(({ height }) => height) ?? insets.bottom + TAB_BAR_HEIGHT;
 
   useEffect(() => {
     if (!inSheet) return;
@@ -26,13 +25,8 @@ export function ToastHost({ inSheet = false }: { inSheet?: boolean }) {
 
   if (!toast || isCovered) return null;
   return (
-    <View
-      style={[
-        styles.place,
-        inSheet ? { top: insets.top + space.md } : { bottom: insets.bottom + ABOVE_BARS },
-      ]}
-    >
-      <View role="alert" style={styles.toast}>
+    <View style={[styles.place, inSheet ? { top: insets.top + space.md } : { bottom: floor + space.sm }]}>
+      <Bar role="alert" style={styles.toast}>
         <Text variant="small" color={colors.inverse} style={styles.message}>
           {toast.message}
         </Text>
@@ -50,7 +44,7 @@ export function ToastHost({ inSheet = false }: { inSheet?: boolean }) {
             </Text>
           </Touchable>
         ))}
-      </View>
+      </Bar>
     </View>
   );
 }

@@ -13,7 +13,7 @@ import { addWords } from '../../stores/vocabulary';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
-import { StatTile } from '../ui/StatTile';
+import { StatTile, StatTiles } from '../ui/StatTile';
 import { ImportDetails } from './ImportDetails';
 
 export function ImportPreview({ list, onCancel }: { list: ChosenList; onCancel(): void }) {
@@ -64,7 +64,7 @@ export function ImportPreview({ list, onCancel }: { list: ChosenList; onCancel()
       subtitle={`${t(`wordLists.formats.${list.format}`)} · ${list.name}`}
       footer={footer}
     >
-      <View style={styles.row}>
+      <StatTiles>
         <StatTile
           tone="green"
           testID="import-added"
@@ -78,7 +78,7 @@ export function ImportPreview({ list, onCancel }: { list: ChosenList; onCancel()
           value={skippedCount}
           label={t('wordLists.preview.skipped')}
         />
-      </View>
+      </StatTiles>
       {capped > 0 && (
         <Banner
           tone="amber"

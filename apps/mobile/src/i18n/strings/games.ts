@@ -19,10 +19,7 @@ export const games = bilingual(
     step: 'Question {{step}} of {{total}}',
     answer: 'Answer: {{answer}}',
     seeResult: 'See result',
-    capped: {
-      title: "You have played today's 3 free games",
-      hint: 'Three more open at midnight. Pro has no limit.',
-    },
+    cappedHint: 'Three more open at midnight. Pro has no limit.',
     empty: {
       title: 'Nothing to play with yet',
       hint: 'Games are made from your saved words and the scene lessons.',
@@ -51,8 +48,8 @@ export const games = bilingual(
     step: '第 {{step}}/{{total}} 题',
     answer: '答案：{{answer}}',
     seeResult: '查看成绩',
-    capped: { title: '今天的 3 局免费游戏已用完', hint: '零点后可再玩 3 局，Pro 不限局数。' },
-    empty: { title: '暂时没有题目', hint: '题目来自你的生词本和场景课。', action: '去看视频' },
+    cappedHint: '零点后可再玩 3 局，Pro 不限局数。',
+    empty: { title: '暂时没有题目', hint: '题目来自你的生词本和场景课。', action: '去找视频' },
     result: {
       perfect: '全部答对！',
       good: '做得不错！',

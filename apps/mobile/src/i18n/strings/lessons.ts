@@ -30,8 +30,6 @@ export const lessons = bilingual(
     done: 'Done',
     noScenes: 'No scenes here yet',
     missing: 'This lesson is no longer available',
-    add: 'Add to vocabulary',
-    saved: 'In your vocabulary',
     voice: {
       synthetic: 'Synthetic voice, {{accent}} accent',
       recorded: 'Recorded voice, {{accent}} accent',
@@ -66,8 +64,6 @@ export const lessons = bilingual(
     done: '已完成',
     noScenes: '这里还没有场景',
     missing: '这节课已下线',
-    add: '加入生词本',
-    saved: '已在生词本',
     voice: {
       synthetic: '合成语音，{{accent}}口音',
       recorded: '真人录音，{{accent}}口音',

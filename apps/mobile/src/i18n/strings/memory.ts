@@ -45,7 +45,7 @@ export const memory = bilingual(
   },
   {
     title: '记忆统计',
-    tiles: { words: '生词', mastered: '已掌握', recall: '记住率' },
+    tiles: { words: '生词', mastered: '已掌握', recall: '正确率' },
     week: { title: '本周复习', answers_one: '{{count}} 题', answers_other: '{{count}} 题' },
     curve: {
       title: '遗忘曲线',
@@ -73,7 +73,7 @@ export const memory = bilingual(
       today: '今天',
     },
     recall: {
-      title: '实测记住率',
+      title: '实测正确率',
       hint: '只统计到期单词的首次作答，不含重答、提前练习和游戏。',
       none: '完成第一次复习后，这里会显示你在各阶段记住了多少。',
       figure: '{{percent}}%（{{asked}} 次）',

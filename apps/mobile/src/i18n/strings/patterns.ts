@@ -13,10 +13,7 @@ export const patterns = bilingual(
     reopen: 'Open',
     empty: 'No patterns yet',
     missing: 'This pattern is not available yet',
-    capped: {
-      title: "You have opened today's free pattern",
-      hint: 'Choose another tomorrow, or open them all with Pro.',
-    },
+    cappedHint: 'Choose another tomorrow, or open them all with Pro.',
     parts: {
       pronunciation: 'Pronunciation',
       shadowing: 'Shadowing',
@@ -45,7 +42,7 @@ export const patterns = bilingual(
     reopen: '查看',
     empty: '还没有句型',
     missing: '这个句型还没上线',
-    capped: { title: '今天的免费句型已用完', hint: '明天可以再选一个，升级 Pro 可查看全部。' },
+    cappedHint: '明天可以再选一个，升级 Pro 可查看全部。',
     parts: {
       pronunciation: '发音',
       shadowing: '跟读',

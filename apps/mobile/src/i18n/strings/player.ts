@@ -23,10 +23,8 @@ export const player = bilingual(
     translating: 'Translating…',
     translationUnavailable: 'Translation unavailable.',
     byMachine: 'machine translation',
-    starter: 'Starter talk · synthetic voices',
     needsNetwork: 'Videos need the network',
     cannotPlay: 'This could not be played',
-    capped: "You have used today's 3 free episodes",
   },
   {
     title: '视频',
@@ -50,9 +48,7 @@ export const player = bilingual(
     translating: '翻译中…',
     translationUnavailable: '暂无翻译。',
     byMachine: '机器翻译',
-    starter: '入门短讲 · 合成语音',
     needsNetwork: '观看视频需要联网',
     cannotPlay: '暂时无法播放',
-    capped: '今天的 3 集免费额度已用完',
   },
 );
