@@ -30,6 +30,7 @@ await build({
   entryPoints: {
     main: 'apps/server/src/cli/main.ts',
     synthesisProcess: 'apps/server/src/speech/synthesisProcess.ts',
+    translationProcess: 'apps/server/src/translation/translationProcess.ts',
   },
   outdir,
   bundle: true,

@@ -1,3 +1,4 @@
+import { videoIdSchema } from '@english-podcast/core/wire/catalog';
 import { z } from 'zod';
 import { readLine, storeTranslations } from '../catalog/tracks';
 import { videoOnShow } from '../catalog/videoRoutes';
@@ -9,7 +10,7 @@ import { translatorOf } from './translator';
 
 const requestSchema = z.union(
   [
-    z.object({ videoId: z.string().min(1).max(200), index: z.int32().min(0) }),
+    z.object({ videoId: videoIdSchema, index: z.int32().min(0) }),
     z.object({ text: z.string().trim().min(1).max(MAX_CUE_CHARACTERS) }),
   ],
   `must be {videoId, index}, or {text} of at most ${MAX_CUE_CHARACTERS} characters`,
@@ -36,6 +37,7 @@ async function translateLine(context: Context, videoId: string, index: number) {
 
 export const translation: Subject = {
   routes(app, context) {
+    app.addHook('onClose', async () => translatorOf(context).stop());
     app.post(
       '/translate',
       {

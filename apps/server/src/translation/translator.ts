@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
+import { sha256 } from '../secrets';
 import { countHan, simplifierFor } from '../subtitles/chineseText';
 import type { DraftLine } from '../subtitles/draft';
 import { type Engine, engineFor } from './engines';
@@ -16,12 +16,16 @@ class Translator {
   private turn: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly context: Context) {
-    this.engine = engineFor(context.settings);
+    this.engine = engineFor(context);
+  }
+
+  stop(): void {
+    this.engine?.stop?.();
   }
 
   /** Machine-made Chinese for one line, or nothing when none can be had. */
   async translate(textEn: string, before?: string): Promise<string | undefined> {
-    const englishHash = createHash('sha256').update(textEn).digest('base64url');
+    const englishHash = sha256(textEn);
     const [cached] = await this.context.db
       .select()
       .from(translations)
@@ -57,7 +61,7 @@ class Translator {
   }
 
   private async ask(englishHash: string, textEn: string, before?: string): Promise<string | undefined> {
-    const answer = await this.engine?.(textEn, before).catch((err: unknown) => {
+    const answer = await this.engine?.translate(textEn, before).catch((err: unknown) => {
       this.context.log.warn({ err }, 'A line could not be translated');
       return undefined;
     });

@@ -26,13 +26,21 @@ async function engineWithHub(folder?: string) {
     await rm(MODELS_DIR, { recursive: true });
   });
   const settings = readSettings({ MODELS_DIR, HF_ENDPOINT: `http://127.0.0.1:${hub.address().port}` });
-  return { requests, newEngine: () => engineFor(settings)! };
+  const warnings: string[] = [];
+  const log = { warn: (line: string) => warnings.push(line) };
+  function newEngine() {
+    const engine = engineFor({ settings, log, now: () => new Date() })!;
+    onTestFinished(engine.stop);
+    return engine.translate;
+  }
+  return { requests, warnings, newEngine };
 }
 
 test('when the hub refuses the model, later lines fail without asking it again', async () => {
-  const { requests, newEngine } = await engineWithHub();
+  const { requests, warnings, newEngine } = await engineWithHub();
   const translate = newEngine();
-  await expect(translate('Hello.')).rejects.toThrow('Xenova/opus-mt-en-zh');
+  await expect(translate('Hello.')).rejects.toThrow('no translation model');
+  expect(warnings).toEqual([expect.stringContaining('Xenova/opus-mt-en-zh')]);
   const askedOnce = requests.length;
   await expect(translate('Goodbye.')).rejects.toThrow();
   expect(requests).toHaveLength(askedOnce);
