@@ -30,6 +30,7 @@ export function editorCommand(parent: Command, usage: string): Command {
 async function findAccess(command: Command): Promise<EditorAccess> {
   const { dataDir, server } = command.opts<{ dataDir: string; server?: string }>();
   if (server) {
+    if (!/^https?:\/\//.test(server)) throw new Error('--server must start with http:// or https://');
     if (!process.env.EDITOR_TOKEN) throw new Error('Set EDITOR_TOKEN to use --server.');
     return { server, token: process.env.EDITOR_TOKEN };
   }
@@ -47,8 +48,12 @@ export async function callEditorApi<Answer>(command: Command, method: string, pa
     method,
     headers: { authorization: `Bearer ${token}`, ...(isJson && { 'content-type': 'application/json' }) },
     body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
-  }).catch(() => {
-    throw new Error(`The server at ${server} does not answer.`);
+  }).catch(({ cause }: { cause?: NodeJS.ErrnoException }) => {
+    throw new Error(
+      cause?.code === 'UND_ERR_HEADERS_TIMEOUT'
+        ? 'The server has not finished after five minutes. It carries on: look at the result later.'
+        : `The server at ${server} does not answer.`,
+    );
   });
   const answer: unknown = await response.json().catch(() => undefined);
   if (!response.ok) {

@@ -10,6 +10,7 @@ import { addPatternCommands } from '../patterns/commands';
 import { addPodcastCommands } from '../podcasts/commands';
 import { addSubtitleCommands } from '../subtitles/commands';
 import { dataDirOption } from './editorApi';
+import { withoutControlCodes } from './terminal';
 
 const program = new Command('english-podcast')
   .description(packageJson.description)
@@ -36,6 +37,6 @@ try {
   await program.parseAsync();
 } catch (error) {
   const message = error instanceof Error ? error.message : String(error);
-  console.error(message.split('\n')[0]);
+  console.error(withoutControlCodes(message.split('\n')[0] ?? ''));
   process.exit(1);
 }

@@ -2,15 +2,16 @@ import { mkdir, rename } from 'node:fs/promises';
 import { parse } from 'node:path';
 import type { z } from 'zod';
 import type { Context } from '../context';
-import { ApiError } from '../http/errors';
+import { ApiError, invalidField } from '../http/errors';
 import { importSubtitles } from '../subtitles/import';
 import { candidateId, moveCandidate } from './candidates';
+import { Ffmpeg } from './ffmpeg';
 import { ingestJob } from './ingestJob';
 import { channelOf, videoKey } from './platform/info';
 import { Platform } from './platform/ytDlp';
 import { type additionSchema, candidateStatusSchema, type EditorChoices } from './schemas';
 import { uploadKey, uploadsKey } from './storage';
-import { invalid, uploadedSubtitles, type Uploads } from './submission';
+import { uploadedSubtitles, type Uploads } from './submission';
 import { type Candidate, candidates, type UploadField } from './tables';
 
 /** An editor may overrule any verdict, unless the video is already in or on its way. */
@@ -22,9 +23,9 @@ export async function addVideo(
   { url, ...choices }: z.infer<typeof additionSchema>,
   uploads: Uploads,
 ) {
-  if (url && uploads.video) throw invalid('url: give an address or a video file, not both');
+  if (url && uploads.video) throw invalidField('url', 'give an address or a video file, not both');
   const found = url ? await fromPlatform(context, url) : fromFile(uploads);
-  await checkSubtitles(uploads);
+  await checkUploads(context, uploads);
   const [candidate] = await context.db
     .insert(candidates)
     .values({
@@ -46,10 +47,10 @@ export async function approve(
   choices: EditorChoices,
   uploads: Uploads,
 ) {
-  if (uploads.video) throw invalid('video: an approved video is fetched from its address');
+  if (uploads.video) throw invalidField('video', 'an approved video is fetched from its address');
   if (!candidate.url)
     throw new ApiError(409, 'no_file', 'The file is no longer on the server: add it again.');
-  await checkSubtitles(uploads);
+  await checkUploads(context, uploads);
   return startIngest(context, candidate, choices, uploads);
 }
 
@@ -65,13 +66,16 @@ async function fromPlatform({ settings }: Context, url: string) {
 }
 
 function fromFile({ video, subtitles }: Uploads) {
-  if (!video) throw invalid('url: give an address, or send a video file');
-  if (!subtitles) throw invalid('subtitles: a video file needs its subtitles');
+  if (!video) throw invalidField('url', 'give an address, or send a video file');
+  if (!subtitles) throw invalidField('subtitles', 'a video file needs its subtitles');
   return { url: null, videoKey: `file:${video.sha256}`, title: parse(video.name).name.slice(0, 300) };
 }
 
 /** A bad file is refused while the editor is still there to fix it. */
-async function checkSubtitles(uploads: Uploads): Promise<void> {
+async function checkUploads({ settings }: Context, uploads: Uploads): Promise<void> {
+  if (uploads.thumbnail && !(await new Ffmpeg(settings).isPicture(uploads.thumbnail.path))) {
+    throw invalidField('thumbnail', 'must be a JPEG, PNG or WebP picture');
+  }
   const english = await uploadedSubtitles(uploads.subtitles);
   if (!english) return;
   await importSubtitles({

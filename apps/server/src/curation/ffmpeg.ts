@@ -96,6 +96,13 @@ export class Ffmpeg {
     });
   }
 
+  isPicture(path: string): Promise<boolean> {
+    return this.convert([...PICTURE_INPUT_ONLY, '-xerror', '-i', path, '-f', 'null', '-']).then(
+      () => true,
+      (error: unknown) => (error instanceof ToolFailure ? false : Promise.reject(error)),
+    );
+  }
+
   /** From the given picture if it can be read, else from a frame a tenth of the way in. */
   async makeThumbnail(source: Recording, picture: string | undefined, target: string): Promise<void> {
     const frame = ['-ss', String(source.durationSec / 10), ...MEDIA_INPUT_ONLY, '-i', source.path];

@@ -4,7 +4,13 @@ import { timeSchema } from '@english-podcast/core/wire/common';
 import { z } from 'zod';
 import { webAddressSchema } from './platform/addresses';
 
-const line = (max: number) => z.string().trim().min(1).max(max);
+export const line = (max: number) =>
+  z
+    .string()
+    .trim()
+    .min(1, 'must not be empty')
+    .max(max)
+    .regex(/^\P{Cc}*$/u, 'must be one line of text');
 const categoryId = z.enum(CATEGORY_IDS);
 
 export const idParamsSchema = z.object({ id: line(200) });
@@ -46,7 +52,7 @@ export const choicesSchema = z
     channel: line(200),
     licence: line(500),
     credit: line(500),
-    publishAt: timeSchema,
+    publishAt: timeSchema.regex(/^2/, 'is not in a likely year'),
   })
   .partial();
 export type EditorChoices = z.infer<typeof choicesSchema>;

@@ -24,6 +24,11 @@ async function missingTools({ settings }: Context): Promise<string[]> {
       '-version',
       'ffmpeg is missing, so no video can be added: install it, or set FFMPEG_PATH',
     ],
+    [
+      settings.FFPROBE_PATH,
+      '-version',
+      'ffprobe is missing, so no video can be added: install it, or set FFPROBE_PATH',
+    ],
   ] as const;
   const warnings = tools.map(([program, flag, warning]) =>
     runTool(program, [flag], { silenceSeconds: 30 }).then(

@@ -4,7 +4,7 @@ import multipart from '@fastify/multipart';
 import staticFiles from '@fastify/static';
 import swagger from '@fastify/swagger';
 import { sql } from 'drizzle-orm';
-import Fastify, { type FastifyBaseLogger } from 'fastify';
+import Fastify, { type FastifyBaseLogger, type FastifyRequest } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import packageJson from '../../../../package.json';
@@ -15,6 +15,8 @@ import { ApiError, sendFailure } from './errors';
 import { defaultWebFolder, serveWebApp } from './webApp';
 
 const COMPRESS_FROM_BYTES = 32 * 1024;
+/** Above every route's own limit, so that it is the route that names what is too long. */
+const MAX_PARAM_LENGTH = 2000;
 
 function createFastify({ log, settings }: Context) {
   return Fastify({
@@ -22,9 +24,15 @@ function createFastify({ log, settings }: Context) {
     trustProxy: (_address, hop) => hop < settings.PROXY_HOPS,
     forceCloseConnections: true,
     frameworkErrors: sendFailure,
+    routerOptions: { maxParamLength: MAX_PARAM_LENGTH },
   }).withTypeProvider<ZodTypeProvider>();
 }
 export type App = ReturnType<typeof createFastify>;
+
+/** A parameter sent as `name=` counts as not sent. */
+async function dropEmptyParameters(request: FastifyRequest): Promise<void> {
+  request.query = Object.fromEntries(Object.entries(request.query ?? {}).filter(([, value]) => value !== ''));
+}
 
 function documentRoutes(app: App) {
   app.addHook('onRoute', (route) => {
@@ -68,6 +76,7 @@ export async function createApp(context: Context, subjects: Subject[], editorTok
     reply.header('x-content-type-options', 'nosniff').header('x-server-time', context.now().getTime());
   });
   app.addHook('onRequest', checkAccess(context, editorToken));
+  app.addHook('preValidation', dropEmptyParameters);
 
   await documentRoutes(app);
   await app.register(compress, {

@@ -12,6 +12,12 @@ export class ApiError extends Error {
   }
 }
 
+export function invalidField(field: string, problem: string): ApiError {
+  return new ApiError(400, 'invalid_request', `${field}: ${problem}`);
+}
+
+/** The form parser's errors have no code. */
+const DAMAGED_FORM = /^Multipart: |end of multipart data$/;
 const DISK_FULL_CODES = /^(ENOSPC|EDQUOT|53100)$/;
 const DATABASE_DOWN =
   /^(ECONN(REFUSED|RESET)|EPIPE|57P0\d|08\d{3}|Connection terminated|timeout exceeded|Client has encountered)/;
@@ -22,18 +28,18 @@ function describeFailure(error: FastifyError, request: FastifyRequest): ApiError
   const [issue] = error.validation ?? [];
   if (issue) {
     const field = issue.instancePath.slice(1).replaceAll('/', '.') || error.validationContext;
-    return new ApiError(400, 'invalid_request', `${field}: ${issue.message}`);
+    return invalidField(`${field}`, `${issue.message}`);
   }
   if (error.statusCode === 413) {
     return new ApiError(413, 'too_large', 'The request is larger than this call accepts.');
   }
   if (error.statusCode && error.statusCode < 500) {
-    return new ApiError(error.statusCode, 'invalid_request', error.message);
+    const part = /^FST_(ERR_CTP|MP|INVALID|PROTO)_/.test(error.code) ? 'body' : 'address';
+    return new ApiError(error.statusCode, 'invalid_request', `${part}: ${error.message}`);
   }
+  if (DAMAGED_FORM.test(error.message)) return invalidField('body', 'is not a whole multipart form');
   const { code = '', message } = rootCause(error);
-  if (NUL_IN_TEXT_CODES.test(code)) {
-    return new ApiError(400, 'invalid_request', 'Text cannot hold the NUL character.');
-  }
+  if (NUL_IN_TEXT_CODES.test(code)) return invalidField('text', 'cannot hold the NUL character');
   request.log.error({ err: error, req: request }, 'A request failed');
   if (DISK_FULL_CODES.test(code)) return new ApiError(507, 'disk_full', "The server's disk is full.");
   if (DATABASE_DOWN.test(code || message)) {

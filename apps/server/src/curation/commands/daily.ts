@@ -1,7 +1,8 @@
 import type { Command } from 'commander';
 import { callEditorApi, editorCommand } from '../../cli/editorApi';
+import { print } from '../../cli/terminal';
 import type { Overview, RunView } from '../schemas';
-import { follow, print, printTable } from './print';
+import { follow, printTable } from './print';
 
 const gigabytes = (bytes: number) => (bytes / 1024 ** 3).toFixed(2);
 

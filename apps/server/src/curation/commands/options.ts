@@ -1,6 +1,3 @@
-import { openAsBlob } from 'node:fs';
-import { stat } from 'node:fs/promises';
-import { basename } from 'node:path';
 import { CATEGORY_IDS } from '@english-podcast/core/catalog/categories';
 import { type Command, InvalidArgumentError, Option } from 'commander';
 
@@ -33,15 +30,7 @@ export function textFields({ category, title, titleZh, reason, reasonZh }: Optio
   return { categoryId: category, title, titleZh, reason, reasonZh };
 }
 
-/** Fields and files that are undefined are left out. */
-export async function formOf(fields: Options, files: Options): Promise<FormData> {
-  const form = new FormData();
-  for (const [name, value] of Object.entries(fields)) if (value !== undefined) form.set(name, value);
-  for (const [name, path] of Object.entries(files)) {
-    if (path === undefined) continue;
-    const found = await stat(path).catch(() => undefined);
-    if (!found?.isFile()) throw new Error(`Cannot read ${path}: there is no such file`);
-    form.set(name, await openAsBlob(path), basename(path));
-  }
-  return form;
+export function requireChange(change: object): void {
+  const isEmpty = Object.values(change).every((value) => value === undefined);
+  if (isEmpty) throw new Error('Give an option that says what to change: see --help.');
 }

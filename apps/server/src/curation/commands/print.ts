@@ -2,13 +2,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { List } from '@english-podcast/core/wire/common';
 import type { Command } from 'commander';
 import { callEditorApi } from '../../cli/editorApi';
+import { print } from '../../cli/terminal';
 
 const POLL_MS = 400;
-
-/** Titles come from strangers, so they must not carry codes to the editor's terminal. */
-export function print(line: string): void {
-  console.log(line.replace(/\p{Cc}/gu, ' '));
-}
 
 export function printTable(rows: string[][]): void {
   const widths = rows[0]?.map((_, column) => Math.max(...rows.map((row) => row[column]?.length ?? 0))) ?? [];

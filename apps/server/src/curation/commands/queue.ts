@@ -1,10 +1,12 @@
 import { VIDEO_LEVELS } from '@english-podcast/core/levels';
 import { type Command, Option } from 'commander';
 import { callEditorApi, editorCommand } from '../../cli/editorApi';
+import { formOf } from '../../cli/form';
+import { print } from '../../cli/terminal';
 import { describeDropped } from '../../subtitles/commands';
 import type { CandidateView } from '../schemas';
-import { categoryOption, formOf, type Options, parseMoment, textFields, withTextOptions } from './options';
-import { firstPage, follow, print } from './print';
+import { categoryOption, type Options, parseMoment, textFields, withTextOptions } from './options';
+import { firstPage, follow } from './print';
 
 const candidatePath = (id: string) => `/editor/candidates/${encodeURIComponent(id)}`;
 

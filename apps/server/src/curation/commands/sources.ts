@@ -1,9 +1,10 @@
 import type { List } from '@english-podcast/core/wire/common';
 import type { Command } from 'commander';
 import { callEditorApi, editorCommand } from '../../cli/editorApi';
+import { print } from '../../cli/terminal';
 import type { SourceView } from '../schemas';
-import { categoryOption, type Options } from './options';
-import { firstPage, print, printTable } from './print';
+import { categoryOption, type Options, requireChange } from './options';
+import { firstPage, printTable } from './print';
 
 const SOURCES = '/editor/sources';
 const sourcePath = (id: string) => `${SOURCES}/${encodeURIComponent(id)}`;
@@ -56,6 +57,7 @@ export function addSourceCommands(program: Command): void {
     .option('--permission <note>', 'who allowed its videos to be published; "" takes it back')
     .action(async (id: string, { category, name, permission }: Options, command: Command) => {
       const change = { categoryId: category, name, permission: permission === '' ? null : permission };
+      requireChange(change);
       printSources([await callEditorApi(command, 'PATCH', sourcePath(id), change)]);
     });
 

@@ -2,10 +2,20 @@ import { writeFile } from 'node:fs/promises';
 import { VIDEO_LEVELS } from '@english-podcast/core/levels';
 import { type Command, Option } from 'commander';
 import { callEditorApi, editorCommand } from '../../cli/editorApi';
+import { formOf } from '../../cli/form';
+import { print } from '../../cli/terminal';
+import { fileFault } from '../../fileFault';
 import { describeDropped } from '../../subtitles/commands';
 import type { EditorVideo, Revision } from '../schemas';
-import { categoryOption, formOf, type Options, parseMoment, textFields, withTextOptions } from './options';
-import { firstPage, print, printTable } from './print';
+import {
+  categoryOption,
+  type Options,
+  parseMoment,
+  requireChange,
+  textFields,
+  withTextOptions,
+} from './options';
+import { firstPage, printTable } from './print';
 
 const videoPath = (id: string) => `/editor/videos/${encodeURIComponent(id)}`;
 
@@ -36,7 +46,9 @@ export function addVideoCommands(program: Command): void {
     .addOption(new Option('--level <level>', 'auto is the assessed level').choices([...VIDEO_LEVELS, 'auto']))
     .action(async (id: string, options: Options, command: Command) => {
       const level = options.level === 'auto' ? null : options.level;
-      printVideos([await callEditorApi(command, 'PATCH', videoPath(id), { ...textFields(options), level })]);
+      const change = { ...textFields(options), level };
+      requireChange(change);
+      printVideos([await callEditorApi(command, 'PATCH', videoPath(id), change)]);
     });
 
   editorCommand(program, 'schedule <id>')
@@ -64,7 +76,7 @@ export function addVideoCommands(program: Command): void {
       await writeFile(file, track.vtt, { flag: 'wx' }).catch((error: NodeJS.ErrnoException) => {
         throw error.code === 'EEXIST'
           ? new Error(`${file} exists, and may hold corrections: choose another name.`)
-          : error;
+          : new Error(fileFault('write', file, error));
       });
       print(`Saved revision ${track.revision} as ${file}.`);
     });

@@ -12,6 +12,7 @@ import {
   candidateStatusSchema,
   choicesSchema,
   idParamsSchema,
+  line,
   pageQuerySchema,
 } from '../schemas';
 import { uploadsKey } from '../storage';
@@ -20,7 +21,7 @@ import { candidates } from '../tables';
 import { pageOf } from './paging';
 
 const queueQuerySchema = pageQuerySchema.extend({ status: candidateStatusSchema.optional() });
-const rejectionSchema = z.object({ reason: z.string().trim().min(1).max(500).optional() }).nullish();
+const rejectionSchema = z.object({ reason: line(500).optional() }).nullish();
 const FILES =
   'The same fields may be sent as multipart/form-data, with the files subtitles, zh, timing and thumbnail';
 

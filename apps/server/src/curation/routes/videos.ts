@@ -7,7 +7,7 @@ import { type VideoRow, videos } from '../../catalog/tables';
 import { readTrack } from '../../catalog/tracks';
 import type { Context } from '../../context';
 import type { App } from '../../http/app';
-import { ApiError } from '../../http/errors';
+import { ApiError, invalidField } from '../../http/errors';
 import { exportTrack, timedWordsOf } from '../../subtitles/correction';
 import { importCorrection } from '../../subtitles/import';
 import { findCandidate, moveCandidate } from '../candidates';
@@ -21,7 +21,7 @@ import {
   videoEditSchema,
 } from '../schemas';
 import { deleteVideoFile } from '../storage';
-import { invalid, uploadedSubtitles, withSubmission } from '../submission';
+import { uploadedSubtitles, withSubmission } from '../submission';
 import { pageOf } from './paging';
 
 export function videoRoutes(app: App, context: Context): void {
@@ -135,7 +135,7 @@ export function videoRoutes(app: App, context: Context): void {
       withSubmission(context, request, z.strictObject({}), async (_fields, uploads) => {
         const { id, durationSec } = await videoAt(request.params.id);
         const file = await uploadedSubtitles(uploads.subtitles);
-        if (!file) throw invalid('subtitles: send the corrected file');
+        if (!file) throw invalidField('subtitles', 'send the corrected file');
         const { lines, dropped } = await importCorrection(file, timedWordsOf(await readTrack(db, id)));
         checkSubtitlesFit(lines, durationSec);
         const { subtitleRevision } = await reviseTrack(db, id, lines);
