@@ -42,19 +42,20 @@ export function annotate(textEn: string, textZh?: string): Token[] {
   const tagged = words.map((word, index) => Object.assign(word, { reading: readings[index] ?? FIGURE }));
   const trustCapitals = capitalsMarkNames(words.map(({ token }) => token.text));
 
-  const tokens = tagged.map(({ token: { text, start, isWord }, key, reading, opensSentence }): Token => {
+  const tokens = tagged.map(({ token: { text, start, isWord }, key, reading, opensSentence }, at): Token => {
     if (!isWord) return { text, start, lemma: null };
     if (findRecord(key)?.naming === 'always') return { text, start, lemma: key, isName: true };
     const { lemma } = reading;
     const token: Token = { text, start, lemma };
-    const sense = chooseSense(findRecord(lemma)?.senses ?? [], reading, textZh);
+    const sense = chooseSense(lemma, { words: tagged, first: at, last: at }, textZh);
     if (sense > 0) token.sense = sense;
     if (isName(text, lemma, trustCapitals && !opensSentence)) token.isName = true;
     return token;
   });
 
   for (const { phrase, members } of findPhrases(tagged)) {
-    const sense = chooseSense(findRecord(phrase)?.senses ?? [], undefined, textZh);
+    const place = { words: tagged, first: members[0] ?? 0, last: members.at(-1) ?? 0 };
+    const sense = chooseSense(phrase, place, textZh);
     for (const token of members.flatMap((index) => tokens[index] ?? [])) {
       token.phrase = phrase;
       if (sense > 0) token.phraseSense = sense;

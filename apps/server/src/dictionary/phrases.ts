@@ -1,13 +1,9 @@
+import { readClues } from './clues';
 import type { Reading } from './readings';
-import type { PhraseStart } from './record';
+import { LITERAL, type PhraseStart } from './record';
 import { findRecord } from './store';
+import type { TaggedWord } from './tagger';
 import type { WordClass } from './wordClasses';
-
-export interface TaggedWord {
-  key: string;
-  reading: Reading;
-  followsPause: boolean;
-}
 
 export interface PhraseMatch {
   phrase: string;
@@ -93,6 +89,8 @@ function matchPhrase(
   const joined = matchParts(rest, words, at + 1);
   if (joined && TAKE_NO_OBJECT.has(phrase) && isBeforeNoun(words, at + rest.length)) return undefined;
   if (joined || !isSeparable) return joined && [at, ...joined];
+  // An object new to the listener follows the particle, so "give a shout out" holds no "give out".
+  if (rest.length === 1 && /^an?$/.test(words[at + 1]?.key ?? '')) return undefined;
   const split = matchAfterObject(rest, words, at + 1);
   return split && !opensNounPhrase(words, split.at(-1) ?? at) ? [at, ...split] : undefined;
 }
@@ -101,7 +99,12 @@ function matchPhrase(
 function suitsReading(phrase: string, { wordClass }: Reading): boolean {
   const isPhrasalVerb =
     /^\S+ (up|down|in|out|on|off|over|for|at|to|into|with|by|back|after|about|around|through)$/.test(phrase);
-  return !isPhrasalVerb || !NOUN_CLASSES.has(wordClass);
+  return !isPhrasalVerb || !NOUN_CLASSES.has(wordClass) || phrase === 'thanks to';
+}
+
+function isLiteral({ phrase, members }: PhraseMatch, words: TaggedWord[]): boolean {
+  const place = { words, first: members[0] ?? 0, last: members.at(-1) ?? 0 };
+  return readClues(findRecord(phrase)?.clues ?? [], place).byPattern.includes(LITERAL);
 }
 
 function phrasesStartedBy({ key, reading }: TaggedWord): PhraseStart[] {
@@ -124,7 +127,7 @@ export function findPhrases(words: TaggedWord[]): PhraseMatch[] {
   const taken = new Set<number>();
   const kept: PhraseMatch[] = [];
   for (const match of found.sort((a, b) => b.members.length - a.members.length)) {
-    if (match.members.some((index) => taken.has(index))) continue;
+    if (match.members.some((index) => taken.has(index)) || isLiteral(match, words)) continue;
     for (const index of match.members) taken.add(index);
     kept.push(match);
   }

@@ -12,6 +12,8 @@ export interface Reading {
   endsAs?: WordClass;
   /** Set on a past form such as "saw" or "left", which after "the" is its namesake instead. */
   needsSubject?: boolean;
+  /** Set on a determiner such as "a" or "this". */
+  takesSingular?: boolean;
   /** The dictionary label whose senses fit, if the class names one. */
   pos?: string;
   /** Natural logarithm of how often the reading is met, in any unit. */
@@ -23,6 +25,8 @@ const UNLISTED_POS_SHARE = 0.05;
 const PARTICIPLE_VERB_SHARE = 0.6;
 /** "Better" and "best" compare "good" more often than "well". */
 const GOOD_OVER_WELL = 0.7;
+
+const SINGULAR_DETERMINER = /^(an?|this|that|each|every|another)$/;
 
 const recent = new LRUCache<string, Reading[]>({ max: 8000 });
 
@@ -93,6 +97,7 @@ function functionWordReadings(key: string, classes: WordClass[]): Reading[] {
     lemma: wordClass === 'be' || wordClass === 'have' ? wordClass : key,
     wordClass,
     pos: POS_OF_FUNCTION_WORD[wordClass],
+    takesSingular: wordClass === 'determiner' && SINGULAR_DETERMINER.test(key),
     weight: 0,
   }));
 }

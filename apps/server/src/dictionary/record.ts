@@ -14,6 +14,11 @@ export interface PhraseStart {
   isSeparable: boolean;
 }
 
+/** A sense's index, then a word that tends to be near it or a pattern around it, such as `by _`. */
+export type Clue = [sense: number, ...pattern: string[]];
+/** In place of a sense: here a phrase's words mean only themselves. */
+export const LITERAL = -1;
+
 /** All that is stored under one spelling. A mere inflection has bases and no senses. */
 export interface WordRecord {
   key: string;
@@ -34,6 +39,7 @@ export interface WordRecord {
   standing: number;
   /** The phrases to look for in a line when this word starts them. */
   phrases: PhraseStart[];
+  clues: Clue[];
 }
 
 export const UNRANKED = 60_000;
@@ -51,6 +57,7 @@ type Row = [
   bases: [string, Inflection][],
   standing: number,
   phrases: [string, number][],
+  clues: Clue[],
 ];
 
 export function encodeRecord(record: WordRecord): string {
@@ -67,14 +74,28 @@ export function encodeRecord(record: WordRecord): string {
     record.bases.map(({ lemma, inflection }) => [lemma, inflection]),
     record.standing,
     record.phrases.map(({ phrase, isSeparable }) => [phrase, Number(isSeparable)]),
+    record.clues,
   ];
   return JSON.stringify(row);
 }
 
 export function decodeRecord(key: string, text: string): WordRecord {
   const row = JSON.parse(text) as Row;
-  const [headword, phonetic, senses, tags, forms, band, rank, spokenCount, naming, bases, standing, phrases] =
-    row;
+  const [
+    headword,
+    phonetic,
+    senses,
+    tags,
+    forms,
+    band,
+    rank,
+    spokenCount,
+    naming,
+    bases,
+    standing,
+    phrases,
+    clues,
+  ] = row;
   return {
     key,
     headword: headword || key,
@@ -89,5 +110,6 @@ export function decodeRecord(key: string, text: string): WordRecord {
     bases: bases.map(([lemma, inflection]) => ({ lemma, inflection })),
     standing,
     phrases: phrases.map(([phrase, separable]) => ({ phrase, isSeparable: separable === 1 })),
+    clues,
   };
 }

@@ -1,8 +1,12 @@
 import type { Sense } from '@english-podcast/core/wire/dictionary';
+import { type Place, readClues } from './clues';
 import type { Reading } from './readings';
+import { findRecord } from './store';
 
 const PLURAL_ONLY = /用复数/;
 const POS_FITS = 2;
+const PATTERN_FITS = 2.4;
+const TOPIC_FITS = 1;
 const PLURAL_FITS = 0.25;
 /** A whole Chinese word in the translation outweighs the tagger; one character only breaks a tie. */
 const WORD_TRANSLATED = 2.5;
@@ -33,16 +37,18 @@ function grammarEvidence({ pos, zh }: Sense, reading: Reading): number {
   return reading.wordClass === 'plural' ? fit + PLURAL_FITS : fit - POS_FITS;
 }
 
-/** The index of the sense that a line uses, from the word's grammar and the line's Chinese. */
-export function chooseSense(
-  senses: Sense[],
-  reading: Reading | undefined,
-  textZh: string | undefined,
-): number {
+/** The index of the sense that a line uses, from its grammar, its other words and its Chinese. */
+export function chooseSense(key: string, place: Place, textZh: string | undefined): number {
+  const { senses = [], clues = [] } = findRecord(key) ?? {};
   if (senses.length < 2) return 0;
+  const reading = place.first === place.last ? place.words[place.first]?.reading : undefined;
+  const { byPattern, byTopic } = readClues(clues, place);
   const scores = senses.map(
-    (sense) =>
-      (reading ? grammarEvidence(sense, reading) : 0) + (textZh ? translationEvidence(sense, textZh) : 0),
+    (sense, index) =>
+      (reading ? grammarEvidence(sense, reading) : 0) +
+      (byPattern.includes(index) ? PATTERN_FITS : 0) +
+      (byTopic.includes(index) ? TOPIC_FITS : 0) +
+      (textZh ? translationEvidence(sense, textZh) : 0),
   );
   return scores.indexOf(Math.max(...scores));
 }

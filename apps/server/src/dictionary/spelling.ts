@@ -36,7 +36,9 @@ export function baseByRule(key: string): Base[] {
     )
     .filter(({ lemma }) => lemma.length > 1 && findRecord(lemma)?.senses.length);
   const fitting = bases.filter(({ lemma, inflection }) =>
-    findRecord(lemma)?.senses.some(({ pos }) => pos === INFLECTIONS[inflection].pos),
+    findRecord(lemma)?.senses.some(
+      ({ pos }) => pos === INFLECTIONS[inflection].pos || (pos === 'abbr.' && inflection === 'plural'),
+    ),
   );
   return fitting.length > 0 ? fitting : bases.filter(({ lemma }) => lemma.length > 3);
 }

@@ -30,16 +30,15 @@ const TEACHABLE_POS = new Set(['n.', 'v.', 'adj.', 'adv.', 'phr.']);
 /** Commoner words than this are not worth a card even for a beginner. */
 const EVERYDAY_RANK = 1200;
 
-function isTeachable({ key, senses, rank }: WordRecord): boolean {
+function isTeachable({ key, headword, senses, rank, tags, band }: WordRecord): boolean {
+  const pos = senses[0]?.pos ?? '';
   const isContraction = /^\S*'\S*$/.test(key);
-  const isPlainCompound = key.includes(' ') && rank >= UNRANKED;
-  return (
-    !isContraction &&
-    !isPlainCompound &&
-    key.length > 2 &&
-    rank > EVERYDAY_RANK &&
-    TEACHABLE_POS.has(senses[0]?.pos ?? '')
-  );
+  const isDayOrBrand = headword !== key;
+  const isEveryday = rank <= EVERYDAY_RANK || tags.includes('zk');
+  const isObscure = rank >= UNRANKED && (tags.length === 0 || key.includes(' '));
+  const isPlainAdverb = pos === 'adv.' && key.endsWith('ly') && (tags.length === 0 || band === 0);
+  const isUseless = isContraction || isDayOrBrand || isEveryday || isObscure || isPlainAdverb;
+  return !isUseless && key.length > 2 && TEACHABLE_POS.has(pos);
 }
 
 function collectCandidates(lines: readonly Line[]): Candidate[] {
@@ -75,6 +74,13 @@ function exampleQuality({ line }: Use): number {
   return (line.textZh ? 20 : 0) + (isSentence ? 5 : 0) - Math.abs(line.tokens.length - IDEAL_EXAMPLE_WORDS);
 }
 
+/** A sense that the episode uses once among many is likely to be a misreading. */
+function usesOfMainSense(uses: Use[]): Use[] {
+  const bySense = new Map<number | undefined, Use[]>();
+  for (const use of uses) if (!bySense.get(use.sense)?.push(use)) bySense.set(use.sense, [use]);
+  return [...bySense.values()].reduce((most, group) => (group.length > most.length ? group : most));
+}
+
 /** Takes the best of each band in turn, so that a learner of any level finds words above it. */
 function spreadOverBands(ranked: Candidate[]): Candidate[] {
   const takenOfBand = new Array<number>(HARDEST_BAND + 1).fill(0);
@@ -99,7 +105,7 @@ export function pickKeyWords(
     .slice(0, limit)
     .flatMap(({ record, uses }) => {
       const entry = entryOf(record.key);
-      const { line, form, sense } = uses.reduce((best, use) =>
+      const { line, form, sense } = usesOfMainSense(uses).reduce((best, use) =>
         exampleQuality(use) > exampleQuality(best) ? use : best,
       );
       const example = {

@@ -1,9 +1,8 @@
-import { readFileSync } from 'node:fs';
 import { wordKey } from '@english-podcast/core/text/tokens';
 import type { Sense } from '@english-podcast/core/wire/dictionary';
-import { packagePath } from '../../src/paths';
 import { britishSpelling } from './british';
 import { type Draft, draftFor, type Drafts } from './drafts';
+import { readLayerFile } from './layerFile';
 import { phoneticOf } from './phonetics';
 import { splitPos } from './senses';
 import { SPOKEN } from './spoken';
@@ -20,20 +19,11 @@ const PHRASAL_VERB_RANK = 2500;
 const IDIOM_RANK = 4500;
 
 function readLayer(name: string): CuratedRow[] {
-  const file = `content/dictionary/${name}.tsv`;
-  return readFileSync(packagePath(file), 'utf8')
-    .split(/\r?\n/)
-    .flatMap((line, index) => {
-      if (!line.trim() || line.startsWith('#')) return [];
-      const [headword, senses, flag] = line.split('\t').map((cell) => cell.trim());
-      if (!headword || !senses)
-        throw new Error(`${file}, line ${index + 1}: expected a headword, a tab and its senses.`);
-      return {
-        headword,
-        senses: senses.split('|').map((sense) => splitPos(sense.trim())),
-        isSeparable: flag === 'sep',
-      };
-    });
+  return readLayerFile(name).map(({ headword, senses, third }) => ({
+    headword,
+    senses: senses.split('|').map((sense) => splitPos(sense.trim())),
+    isSeparable: third === 'sep',
+  }));
 }
 
 function withoutRepeats(senses: Sense[]): Sense[] {

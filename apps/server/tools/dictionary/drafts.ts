@@ -32,6 +32,7 @@ const POS_OF_PENN: Record<string, string> = {
 };
 /** ECDICT glosses some numbers as slang alone; left out, they are glossed part by part. */
 const SPELT_NUMBER = /^\w+ty-(one|two|three|four|five|six|seven|eight|nine)$/;
+const KNOWN_INITIALS_USES = 30;
 const SPELLING = /^[a-zà-ÿ][a-zà-ÿ\d'.-]*( [a-z'-]+){0,5}$/;
 
 function emptyDraft(key: string): Draft {
@@ -49,6 +50,7 @@ function emptyDraft(key: string): Draft {
     bases: [],
     standing: 1,
     phrases: [],
+    clues: [],
     exchange: '',
     isBasic: false,
     isCommon: false,
@@ -78,6 +80,18 @@ function rankOf({ americanRank, britishRank }: EcdictRow, key: string): number {
     : britishRank || UNRANKED;
 }
 
+/** ECDICT expands rare initials by whichever field it met them in: "GPT" is a terminal there. */
+function isGuessedAbbreviation(row: EcdictRow, key: string, senses: Sense[]): boolean {
+  const isAbbreviation = /^[A-Z]{2,5}$/.test(row.word) || senses.every(({ pos }) => pos === 'abbr.');
+  const isKnown = row.isCommon || row.tags.length > 0 || (SPOKEN.get(key)?.count ?? 0) >= KNOWN_INITIALS_USES;
+  return isAbbreviation && !isKnown && row.americanRank === 0;
+}
+
+function letterDraft(row: EcdictRow, key: string): Draft {
+  const senses = [{ pos: 'n.', zh: `字母 ${key.toUpperCase()}` }];
+  return { ...emptyDraft(key), senses, phonetic: phoneticOf(key, row.phonetic), rank: rankOf(row, key) };
+}
+
 function draftOf(row: EcdictRow, key: string): Draft | undefined {
   const { senses, isSpecialist } = cleanSenses(row.translation);
   const isAttested =
@@ -90,6 +104,8 @@ function draftOf(row: EcdictRow, key: string): Draft | undefined {
     !key.split(' ').every((word) => word === "one's" || (SPOKEN.get(word)?.count ?? 0) > 50)
   )
     return undefined;
+  if (/^[b-hj-z]$/.test(key)) return letterDraft(row, key);
+  if (isGuessedAbbreviation(row, key, senses)) return undefined;
   const naming = namingOf(row, key, senses);
   return {
     ...emptyDraft(key),

@@ -27,6 +27,8 @@ const SHAPES: Record<Inflection, RegExp> = {
 const UNLISTED_FORMS: [string, Base][] = [
   ['better', { lemma: 'well', inflection: 'degree' }],
   ['best', { lemma: 'well', inflection: 'degree' }],
+  ['sooner', { lemma: 'soon', inflection: 'degree' }],
+  ['people', { lemma: 'person', inflection: 'plural' }],
 ];
 const ALSO_INFLECTED: Partial<Record<Inflection, string>> = { plural: 'num.', degree: 'adv.' };
 const COMMON_RANK = 4000;
@@ -37,15 +39,18 @@ const FORMS_OF_BE = ['am', 'is', 'are', 'was', 'were', 'been', 'being'];
 
 /** Words that look inflected and are not, or that learners know apart from their base. */
 const NEVER_INFLECTED = new Set(
-  `news series species people data media thanks odds regards further physics politics economics mathematics maths statistics ethics clothes
+  `news series species data media thanks odds regards further physics politics economics mathematics maths statistics ethics clothes
    pants jeans shorts scissors goods sometimes always perhaps besides towards its his hers ours yours theirs yes us as
    this thus plus bus gas less more most least later latter former number corner offer matter forest honest interest modest
    owner customer teacher stranger dinner butter letter upper inner outer need feed seed speed bed red wed weed shed
    thing king ring sing spring string morning evening ceiling during could would should might born criteria bacteria
-   graffiti opera agenda dice headquarters congratulations overseas outdoors indoors upstairs downstairs`.split(
+   graffiti opera agenda dice headquarters willing summons anyways congratulations overseas outdoors indoors upstairs downstairs`.split(
     /\s+/,
   ),
 );
+
+/** "A people" keeps its own entry, but "people" is otherwise the plural of "person". */
+const NEARLY_ALWAYS_INFLECTED = new Set(['people', 'united']);
 
 function takesInflection({ senses }: Draft, inflection: Inflection): boolean {
   return senses.some(({ pos }) => pos === INFLECTIONS[inflection].pos || pos === ALSO_INFLECTED[inflection]);
@@ -89,6 +94,12 @@ function linkListedForms(drafts: Drafts, draft: Draft): void {
   }
 }
 
+/** "Sweeping" and "gifted" are adjectives first, and mean more than their verbs. */
+function isUsuallyAdjective({ key, senses, rank }: Draft): boolean {
+  const isParticiple = /(ing|ed)$/.test(key);
+  return isParticiple && rank < UNRANKED && pennTagsOf(key)[0] === 'JJ' && senses[0]?.pos === 'adj.';
+}
+
 /** ECDICT gives "things" and "walked" entries of their own, which would split one word into several. */
 function isMereInflection(drafts: Drafts, draft: Draft): boolean {
   if (draft.isCurated || draft.bases.length === 0) return false;
@@ -99,6 +110,7 @@ function isMereInflection(drafts: Drafts, draft: Draft): boolean {
     ({ inflection }) => inflection === 'plural' || inflection === 'third',
   );
   if (isOnlyPlural) return baseRank <= draft.rank;
+  if (isUsuallyAdjective(draft)) return false;
   const hasOwnStanding =
     draft.rank < COMMON_RANK || draft.rank < baseRank * 2 || draft.tags.some((tag) => SYLLABUS_TAGS.has(tag));
   return draft.rank >= UNRANKED || !hasOwnStanding;
@@ -107,6 +119,7 @@ function isMereInflection(drafts: Drafts, draft: Draft): boolean {
 /** A tagger's lexicon knows whether a spelling is more often a word of its own or an inflection. */
 function standingOf({ key, bases, senses, isCurated }: Draft): number {
   if (bases.length === 0 || senses.length === 0) return 1;
+  if (NEARLY_ALWAYS_INFLECTED.has(key)) return 0.001;
   const tags = pennTagsOf(key);
   const isEverydayAdjective = isCurated && senses[0]?.pos === 'adj.' && /(ed|ing)$/.test(key);
   if (tags.length === 0) return key.endsWith('ed') && !isCurated ? 0.4 : 1;

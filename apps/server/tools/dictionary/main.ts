@@ -1,5 +1,6 @@
 import { writeRecords } from '../../src/dictionary/store';
 import { assignBands } from './bands';
+import { attachClues } from './clues';
 import { applyCuratedLayer } from './curated';
 import { readDrafts } from './drafts';
 import { linkInflections } from './inflections';
@@ -7,6 +8,7 @@ import { listPhrases } from './phrases';
 
 const drafts = await readDrafts();
 applyCuratedLayer(drafts);
+attachClues(drafts);
 listPhrases(drafts);
 linkInflections(drafts);
 assignBands(drafts);

@@ -12,9 +12,12 @@ const SCHOOL_PHRASES = new Set(
    make up one's mind,more or less,never mind,no longer,no matter,no way,on time,on one's own,on the other hand,pick up,point out,put away,
    put down,put off,put on,put up,right away,run away,run out,set up,slow down,so far,sooner or later,stay up,take a break,take a look,
    take away,take care of,take it easy,take off,take out,take part in,take turns,thanks to,think over,throw away,try on,turn around,
-   turn into,turn off,turn on,use up,wake up,watch out,work on,work out,would rather,write down`.split(
-    /,\s*/,
-  ),
+   turn into,turn off,turn on,use up,wake up,watch out,work on,work out,would rather,write down,
+   a bit,a couple,a few,a little,a lot,have to,going to,supposed to,used to,kind of,sort of,right now,all right,get off,get on,so that,go down,go up,
+   go back,get back,get out,well done,look at,look like,feel like,sound like,take care,take part,next to,such as,number one,real life,fast food,
+   hot dog,computer game,black and white,in front of,one by one,step by step,again and again,at the same time,in the middle of,as a result,on the way,
+   by hand,by oneself,at last,all over,and so on,first of all,for free,from now on,once again,depend on,hear of,take a picture,stand up,spare time,
+   sit down,on top of,get into,go with,manage to,happen to,in charge of`.split(/,\s*/),
 );
 
 /** ECDICT also lists free word groups and misprints such as "man date", so only its common phrases are sought. */
