@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useCategories } from '../../hooks/useCategories';
 import { useLanguage } from '../../hooks/useLanguage';
-import { mayAnimate, mayAnimate } from '../../lib/motion';
+import { mayAnimate } from '../../lib/motion';
 import { colors, space } from '../../lib/theme';
 import { Chip } from '../ui/Chip';
 import type { IconName } from '../ui/Icon';
