@@ -71,6 +71,7 @@ CREATE TABLE "videos" (
 	"platform_video_id" text NOT NULL,
 	"title" text NOT NULL,
 	"title_zh" text DEFAULT '' NOT NULL,
+	"title_zh_by_machine" boolean DEFAULT false NOT NULL,
 	"reason" text DEFAULT '' NOT NULL,
 	"reason_zh" text DEFAULT '' NOT NULL,
 	"channel" text NOT NULL,

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { VideoDetailsSheet } from '../components/discover/VideoDetailsSheet';
+import { chineseTitleOf } from '../components/discover/videoText';
 import { PlayerControls } from '../components/player/PlayerControls';
 import { Transcript } from '../components/player/Transcript';
 import { VideoStage } from '../components/player/VideoStage';
@@ -45,7 +46,7 @@ function Player({ videoId, startMs }: ScreenProps<'Player'>['route']['params']) 
   return (
     <Screen
       title={title}
-      subtitle={language === 'zh' ? video?.titleZh : video?.channel}
+      subtitle={language === 'zh' ? video && chineseTitleOf(video, t) : video?.channel}
       scrolls={false}
       actions={
         video && (

@@ -8,7 +8,15 @@ import { type VideoRow, videos, videoTerms } from './tables';
 export type VideoEdit = Partial<
   Pick<
     VideoRow,
-    'title' | 'titleZh' | 'reason' | 'reasonZh' | 'categoryId' | 'curatedAt' | 'levelOverride' | 'status'
+    | 'title'
+    | 'titleZh'
+    | 'titleZhByMachine'
+    | 'reason'
+    | 'reasonZh'
+    | 'categoryId'
+    | 'curatedAt'
+    | 'levelOverride'
+    | 'status'
   >
 >;
 

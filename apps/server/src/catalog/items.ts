@@ -46,6 +46,7 @@ function factsOf(video: VideoRow): Card['facts'] {
     platformVideoId: video.platformVideoId,
     title: video.title,
     titleZh: video.titleZh,
+    titleZhByMachine: video.titleZhByMachine,
     reason: video.reason,
     reasonZh: video.reasonZh,
     channel: video.channel,

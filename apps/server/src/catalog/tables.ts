@@ -28,6 +28,7 @@ export const videos = pgTable(
     platformVideoId: text('platform_video_id').notNull(),
     title: text().notNull(),
     titleZh: text('title_zh').notNull().default(''),
+    titleZhByMachine: boolean('title_zh_by_machine').notNull().default(false),
     reason: text().notNull().default(''),
     reasonZh: text('reason_zh').notNull().default(''),
     channel: text().notNull(),

@@ -49,7 +49,7 @@ export function ingest(
       hasPermission,
       now: context.now(),
     });
-    video.titleZh ??= await translator.translate(video.title);
+    const chineseTitle = await translator.titleOf(video.title, candidate.choices.titleZh);
 
     showProgress('Publishing');
     await context.db.transaction(async (transaction) => {
@@ -64,7 +64,7 @@ export function ingest(
         checkedAt: context.now(),
       });
       if (!published) throw new SupplyError('It was rejected while it was being ingested');
-      await publishVideo(transaction, video, lines);
+      await publishVideo(transaction, { ...video, ...chineseTitle }, lines);
     });
   });
 }

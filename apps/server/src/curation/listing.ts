@@ -26,7 +26,6 @@ export function listingOf(
     categoryId: candidate.categoryId,
     platformVideoId: info.id ?? id,
     title,
-    titleZh: choices.titleZh,
     ...(hasOwnReason
       ? { reason: choices.reason, reasonZh: choices.reasonZh }
       : reasonFromTrack(lines, durationSec)),

@@ -41,6 +41,12 @@ class Translator {
     return this.waiting.get(englishHash);
   }
 
+  /** A video's Chinese title: the editor's own, else a machine's, else none. */
+  async titleOf(title: string, editorsTitleZh: string | undefined) {
+    const titleZh = editorsTitleZh ?? (await this.translate(title)) ?? '';
+    return { titleZh, titleZhByMachine: editorsTitleZh === undefined && titleZh !== '' };
+  }
+
   /** Fills in the lines that have no Chinese. Once the engine looks down, the rest are left for later. */
   async fillIn(
     lines: DraftLine[],

@@ -4,6 +4,8 @@ import { json } from 'node:stream/consumers';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { publishVideo } from '../../src/catalog/publish';
 import { translatorOf } from '../../src/translation/translator';
+import { editorSteps, uploadForm } from '../curation/editor';
+import { CAPTIONS, makeRecording } from '../curation/recordings';
 import { startTestServer } from '../support/server';
 
 let server, learner, asked, answer: string | number;
@@ -117,4 +119,22 @@ test('an ingest fills in the missing lines, and stops asking once the engine is 
   const lines = Array.from({ length: 20 }, (_, index) => line(index, `Line ${index}.`));
   expect(await fillIn(lines)).toEqual(lines);
   expect(asked).toHaveLength(3);
+});
+
+test("a machine's Chinese title is labelled and follows the English one, until an editor writes one", async () => {
+  const folder = server.context.settings.DATA_DIR;
+  answer = '蜜蜂之舞';
+  const form = await uploadForm(await makeRecording(folder, 'Bee dances.mp4'), CAPTIONS.english);
+  const { id } = await editorSteps(server.editor).add(form);
+  async function titleAfter(edit: object) {
+    await server.editor.call('PATCH', `/editor/videos/${id}`, edit);
+    const { body } = await learner.get(`/videos/${id}`);
+    return [body.titleZh, body.titleZhByMachine];
+  }
+
+  expect(await titleAfter({ level: 'B1' })).toEqual(['蜜蜂之舞', true]);
+  answer = '黄蜂';
+  expect(await titleAfter({ title: 'Wasps' })).toEqual(['黄蜂', true]);
+  expect(await titleAfter({ titleZh: '胡蜂' })).toEqual(['胡蜂', false]);
+  expect(await titleAfter({ title: 'Hornets' })).toEqual(['胡蜂', false]);
 });

@@ -45,6 +45,7 @@ export const videoItemSchema = z.object({
   title: z.string(),
   /** Empty until the title has been translated; likewise the reasons. */
   titleZh: z.string(),
+  titleZhByMachine: z.boolean(),
   reason: z.string(),
   reasonZh: z.string(),
   channel: z.string(),
@@ -67,11 +68,6 @@ export const videoItemSchema = z.object({
 });
 export type VideoItem = z.infer<typeof videoItemSchema>;
 
-/** A parameter sent as `name=` counts as not sent. */
-function optional<Schema extends z.ZodType>(schema: Schema) {
-  return z.preprocess((value) => (value === '' ? undefined : value), schema.optional());
-}
-
 function commaList<Item extends z.ZodType<unknown, string>>(item: Item) {
   return z
     .string()
@@ -80,32 +76,32 @@ function commaList<Item extends z.ZodType<unknown, string>>(item: Item) {
 }
 
 export const viewerQuerySchema = z.object({
-  learnerLevel: optional(z.enum(LEARNER_LEVELS)).describe("Defaults to the account's setting"),
-  dueBefore: optional(timeSchema).describe("The learner's coming local midnight"),
+  learnerLevel: z.enum(LEARNER_LEVELS).optional().describe("Defaults to the account's setting"),
+  dueBefore: timeSchema.optional().describe("The learner's coming local midnight"),
 });
 export type ViewerQuery = z.infer<typeof viewerQuerySchema>;
 
 const pageQuerySchema = viewerQuerySchema.extend({
-  cursor: optional(z.string().max(300)),
-  limit: optional(z.coerce.number().int().min(1).max(MAX_PAGE_VIDEOS)),
+  cursor: z.string().max(300).optional(),
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_VIDEOS).optional(),
 });
 
 export const videoQuerySchema = pageQuerySchema.extend({
-  categoryId: optional(z.enum(CATEGORY_IDS)),
-  q: optional(z.string().max(MAX_QUERY_LENGTH)).describe('English or Chinese, in titles and transcripts'),
-  level: optional(commaList(z.enum(VIDEO_LEVELS))).describe('One level, or several with commas'),
-  length: optional(z.enum(VIDEO_LENGTHS)),
-  ids: optional(commaList(videoIdSchema)).describe('Only these videos, with commas'),
-  unwatched: optional(z.stringbool()),
-  justRight: optional(z.stringbool()),
-  withDueWords: optional(z.stringbool()),
+  categoryId: z.enum(CATEGORY_IDS).optional(),
+  q: z.string().max(MAX_QUERY_LENGTH).optional().describe('English or Chinese, in titles and transcripts'),
+  level: commaList(z.enum(VIDEO_LEVELS)).optional().describe('One level, or several with commas'),
+  length: z.enum(VIDEO_LENGTHS).optional(),
+  ids: commaList(videoIdSchema).optional().describe('Only these videos, with commas'),
+  unwatched: z.stringbool().optional(),
+  justRight: z.stringbool().optional(),
+  withDueWords: z.stringbool().optional(),
 });
 export type VideoQuery = z.infer<typeof videoQuerySchema>;
 
-export const wordVideosQuerySchema = pageQuerySchema.extend({ exclude: optional(videoIdSchema) });
+export const wordVideosQuerySchema = pageQuerySchema.extend({ exclude: videoIdSchema.optional() });
 
 export const keyWordsQuerySchema = viewerQuerySchema.pick({ learnerLevel: true }).extend({
-  capture: optional(z.stringbool()).describe('The few words to add to the book after watching'),
+  capture: z.stringbool().optional().describe('The few words to add to the book after watching'),
 });
 
 export const playbackSchema = z.object({ url: z.string() });

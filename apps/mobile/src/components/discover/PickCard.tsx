@@ -12,7 +12,7 @@ import { Touchable } from '../ui/Touchable';
 import { DetailsButton } from './DetailsButton';
 import { Thumbnail } from './Thumbnail';
 import { VideoLabels } from './VideoLabels';
-import { bylineOf, reasonOf } from './videoText';
+import { bylineOf, chineseTitleOf, reasonOf } from './videoText';
 
 const PLAY_DISC = 36;
 
@@ -36,7 +36,7 @@ export const PickCard = memo(function PickCard({ video, actions, width }: Props)
             </Text>
             {video.titleZh ? (
               <Text variant="small" color={colors.inverse} numberOfLines={1}>
-                {video.titleZh}
+                {chineseTitleOf(video, t)}
               </Text>
             ) : null}
           </View>

@@ -15,7 +15,7 @@ import { Text } from '../ui/Text';
 import { KeyWordPreview } from './KeyWordPreview';
 import { ROW_THUMBNAIL_WIDTH, Thumbnail } from './Thumbnail';
 import { VideoFit } from './VideoFit';
-import { channelOf, reasonOf } from './videoText';
+import { channelOf, chineseTitleOf, reasonOf } from './videoText';
 
 interface Props {
   video: VideoItem;
@@ -74,7 +74,7 @@ export function VideoDetailsSheet({ video: listed, onClose, onPlay }: Props) {
   return (
     <Sheet title={video.title} onClose={onClose} footer={footer}>
       <Beside leading={<Thumbnail video={video} style={styles.thumbnail} />}>
-        {video.titleZh ? <Text variant="strong">{video.titleZh}</Text> : null}
+        {video.titleZh ? <Text variant="strong">{chineseTitleOf(video, t)}</Text> : null}
         <Text variant="small" color={colors.muted}>
           {`${t(`discover.filters.levels.${video.level}`)}\n${channelOf(video, t)}`}
         </Text>

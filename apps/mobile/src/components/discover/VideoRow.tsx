@@ -13,7 +13,7 @@ import { DetailsButton } from './DetailsButton';
 import { ROW_THUMBNAIL_WIDTH, Thumbnail } from './Thumbnail';
 import { TranscriptHit } from './TranscriptHit';
 import { VideoLabels } from './VideoLabels';
-import { bylineOf, reasonOf } from './videoText';
+import { bylineOf, chineseTitleOf, reasonOf } from './videoText';
 
 interface Props {
   video: ListedVideo;
@@ -39,7 +39,7 @@ export const VideoRow = memo(function VideoRow({ video, actions, showsReason }: 
             </Text>
             {video.titleZh ? (
               <Text variant="small" numberOfLines={1}>
-                {video.titleZh}
+                {chineseTitleOf(video, t)}
               </Text>
             ) : null}
             <Text variant="caption" color={colors.muted} numberOfLines={2}>

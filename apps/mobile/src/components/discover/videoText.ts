@@ -6,6 +6,11 @@ export function reasonOf({ reason, reasonZh }: VideoItem, language: Language): s
   return language === 'zh' ? reasonZh || reason : reason || reasonZh;
 }
 
+/** The label comes first, because a long title is cut at its end. */
+export function chineseTitleOf({ titleZh, titleZhByMachine }: VideoItem, t: TFunction): string {
+  return titleZhByMachine ? t('discover.video.machineTitle', { title: titleZh }) : titleZh;
+}
+
 export function channelOf(video: VideoItem, t: TFunction): string {
   return video.isStarter ? t('discover.video.starter') : video.channel;
 }

@@ -5,6 +5,7 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { useWordVideos } from '../../hooks/useWordVideos';
 import { formatClock } from '../../lib/format';
 import { colors } from '../../lib/theme';
+import { chineseTitleOf } from '../discover/videoText';
 import { Banner } from '../ui/Banner';
 import { Text } from '../ui/Text';
 import { EntrySection } from './EntrySection';
@@ -25,10 +26,11 @@ export function OtherVideos({ entry, onWatch }: Props) {
 
   return (
     <EntrySection title={t('word.entry.otherVideos')}>
-      {videos?.map(({ id, title, titleZh, hit }) => {
+      {videos?.map((video) => {
+        const { id, title, hit } = video;
         if (!hit) return null;
         const form = hit.textEn.slice(...(hit.marksEn[0] ?? [0, 0]));
-        const name = (language === 'zh' && titleZh) || title;
+        const name = (language === 'zh' && chineseTitleOf(video, t)) || title;
         return (
           <ExampleQuote key={id} example={{ en: hit.textEn, zh: hit.textZh ?? '', form }}>
             <WatchButton

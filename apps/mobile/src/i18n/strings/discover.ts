@@ -21,6 +21,7 @@ export const discover = bilingual(
     video: {
       details: 'About {{title}}',
       starter: 'Starter talk, synthetic voices',
+      machineTitle: '(Machine translation) {{title}}',
       speed: '{{count}} wpm',
       watched: 'Watched',
       progress: '{{percent}}% watched',
@@ -111,6 +112,7 @@ export const discover = bilingual(
     video: {
       details: '详情：{{title}}',
       starter: '内置短讲 · 合成语音',
+      machineTitle: '（机翻）{{title}}',
       speed: '{{count}} 词/分',
       watched: '已看完',
       progress: '已看 {{percent}}%',

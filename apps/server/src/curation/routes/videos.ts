@@ -10,6 +10,7 @@ import type { App } from '../../http/app';
 import { ApiError, invalidField } from '../../http/errors';
 import { exportTrack, timedWordsOf } from '../../subtitles/correction';
 import { importCorrection } from '../../subtitles/import';
+import { translatorOf } from '../../translation/translator';
 import { findCandidate, moveCandidate } from '../candidates';
 import { checkSubtitlesFit } from '../ingest';
 import {
@@ -79,7 +80,13 @@ export function videoRoutes(app: App, context: Context): void {
         );
       }
       const schedule = publishAt && { curatedAt: new Date(publishAt), status: 'live' as const };
-      return viewOf(await editVideo(db, id, { ...texts, levelOverride: level, ...schedule }));
+      const hasStaleChinese = texts.title !== undefined && (await videoAt(id)).titleZhByMachine;
+      const chineseTitle =
+        (hasStaleChinese || texts.titleZh !== undefined) &&
+        (await translatorOf(context).titleOf(texts.title ?? '', texts.titleZh));
+      return viewOf(
+        await editVideo(db, id, { ...texts, ...chineseTitle, levelOverride: level, ...schedule }),
+      );
     },
   );
 
