@@ -5,6 +5,8 @@ import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { activityRecords } from './tables';
 
+const FINISHED = sql`'{"finished": true}'::jsonb`;
+
 /** All of a learner's records, or only the one under `key`. */
 export function readRecords(db: Database, userId: string, key?: string): Promise<ActivityRecord[]> {
   return db
@@ -22,7 +24,10 @@ export async function readPreference<Name extends keyof Preferences>(
   return preferenceOf(Object.fromEntries(records.map((record) => [record.key, record])), name);
 }
 
-/** The latest stamp wins, and one from the future counts as now. */
+/**
+ * The latest stamp wins, and one from the future counts as now. An episode that either side has finished
+ * stays finished; where that changes the winner, its stamp moves on, so that every device takes it.
+ */
 export async function writeRecords(
   { db, now }: Context,
   userId: string,
@@ -30,10 +35,17 @@ export async function writeRecords(
 ): Promise<void> {
   if (records.length === 0) return;
   await db.execute(sql`
-    insert into ${activityRecords} (user_id, key, value, stamp)
-    select distinct on (key) ${userId}::uuid, key, value, least(stamp, ${now().getTime()}::bigint)
+    insert into ${activityRecords} as stored (user_id, key, value, stamp)
+    select distinct on (key) ${userId}::uuid, key, value, greatest(0, least(stamp, ${now().getTime()}::bigint))
     from jsonb_to_recordset(${JSON.stringify(records)}::text::jsonb) as change(key text, value jsonb, stamp bigint)
     order by key, stamp desc
-    on conflict (user_id, key) do update set value = excluded.value, stamp = excluded.stamp
-    where excluded.stamp >= ${activityRecords.stamp}`);
+    on conflict (user_id, key) do update set (value, stamp) = (
+      select case when gains then value || ${FINISHED} else value end, stamp + gains::int
+      from (
+        select case when excluded.stamp >= stored.stamp then excluded.value else stored.value end as value,
+               greatest(excluded.stamp, stored.stamp) as stamp
+      ) as latest, lateral (
+        select (excluded.value @> ${FINISHED} or stored.value @> ${FINISHED}) and not value @> ${FINISHED} as gains
+      ) as finish
+    )`);
 }

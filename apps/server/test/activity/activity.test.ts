@@ -47,3 +47,25 @@ test('a value that does not fit its key is refused by name', async () => {
   ]);
   expect([status, body.error.message]).toEqual([400, 'changes.0.value: does not fit its key']);
 });
+
+test.each(['first', 'last'])('an episode stays finished when the word of it arrives %s', async (when) => {
+  const learner = await server.signIn();
+  const reports = [
+    { ...progress(600_000, 9000), finished: true },
+    { ...progress(20_000, 1000), finished: false },
+  ];
+  if (when === 'last') reports.reverse();
+  await learner.put('/progress', reports[0]);
+  const { body } = await learner.put('/progress', reports[1]);
+  expect(body).toMatchObject({ positionMs: 20_000, finished: true });
+  expect(reports.map(({ updatedAt }) => updatedAt)).not.toContain(body.updatedAt);
+  expect((await learner.put('/progress', reports[1])).body).toEqual(body);
+});
+
+test("no record is stored that would break the account's later syncs or its streak", async () => {
+  const learner = await server.signIn();
+  const refused = await sync(learner, [{ key: 'active:0', value: true, stamp: 1 }]);
+  expect(refused.body.error.message).toMatch(/^changes.0.key: must end in a date/);
+  await learner.put('/progress', { ...progress(1000, 0), updatedAt: '1969-01-01T00:00:00Z' });
+  expect((await sync(learner, [])).body.records).toMatchObject([{ key: 'progress:talk', stamp: 0 }]);
+});

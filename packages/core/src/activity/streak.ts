@@ -11,18 +11,20 @@ export interface Streak {
 }
 
 export function streakOf(records: ActivityRecords, today: string): Streak {
+  // Tomorrow can be active after a flight west. Any later date came from a wrong clock.
+  const tomorrow = shiftDate(today, 1);
+  const yesterday = shiftDate(today, -1);
   const dates = recordsOfKind(records, 'active')
     .map(({ id }) => id)
+    .filter((date) => date <= tomorrow)
     .sort();
-  let lastActiveDate: string | null = null;
+  const streak: Streak = { current: 0, longest: 0, lastActiveDate: null };
   let run = 0;
-  let longest = 0;
   for (const date of dates) {
-    run = lastActiveDate === shiftDate(date, -1) ? run + 1 : 1;
-    longest = Math.max(longest, run);
-    lastActiveDate = date;
+    run = streak.lastActiveDate === shiftDate(date, -1) ? run + 1 : 1;
+    streak.longest = Math.max(streak.longest, run);
+    streak.lastActiveDate = date;
+    if (date >= yesterday) streak.current = Math.max(streak.current, run);
   }
-  // The last date can be tomorrow after a flight west.
-  const isAlive = lastActiveDate !== null && lastActiveDate >= shiftDate(today, -1);
-  return { current: isAlive ? run : 0, longest, lastActiveDate };
+  return streak;
 }

@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { MAX_ACTIVITY_CHANGES } from '../activity/records';
+import { MAX_ACTIVITY_CHANGES, recordKey } from '../activity/records';
 import { LEARNER_LEVELS } from '../levels';
 import { timeSchema } from './common';
+import { dateSchema } from './date';
 
 const positionSchema = z.object({
   contentType: z.enum(['video', 'podcast']),
@@ -55,9 +56,19 @@ function fitsItsKey({ key, value }: ActivityRecord): boolean {
   return schema?.safeParse(value).success ?? false;
 }
 
+/** The streak is worked out from these dates on every device. */
+function namesADate({ key }: ActivityRecord): boolean {
+  const prefix = recordKey('active', '');
+  return !key.startsWith(prefix) || dateSchema.safeParse(key.slice(prefix.length)).success;
+}
+
 export const activitySyncSchema = z.object({
   changes: z
-    .array(activityRecordSchema.refine(fitsItsKey, { path: ['value'], error: 'does not fit its key' }))
+    .array(
+      activityRecordSchema
+        .refine(fitsItsKey, { path: ['value'], error: 'does not fit its key' })
+        .refine(namesADate, { path: ['key'], error: 'must end in a date, as YYYY-MM-DD' }),
+    )
     .max(MAX_ACTIVITY_CHANGES),
   /** `digestOf` all that the device holds, these changes included. */
   digest: z.string().max(50),

@@ -33,6 +33,15 @@ test('the streak is the run of days that ends on the last active one, in whateve
   );
 });
 
+test.each(['2027-01-07', '2031-06-01'])(
+  'a day marked %s by a wrong clock does not end the streak',
+  (date) => {
+    const records = activeOn(['2027-01-03', '2027-01-04', '2027-01-05', date]);
+    expect(streakOf(records, '2027-01-06').current).toBe(3);
+    expect(streakOf(records, '2027-01-20').current).toBe(0);
+  },
+);
+
 test('P5: three days in Shanghai are still three days in London', () => {
   vi.stubEnv('TZ', 'Asia/Shanghai');
   const times = ['2027-05-01T06:00+08:00', '2027-05-02T20:00+08:00', '2027-05-03T06:00+08:00'].map(
