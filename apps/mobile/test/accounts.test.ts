@@ -1,7 +1,7 @@
-import { launch, launchAs, openTab, press, screen, setOnline, signIn, signOut } from './support/app';
-import { DUE_WORD, FIRST, SECOND } from './support/fixtures';
+import { launch, launchAs, openTab, press, screen, setOnline, settle, signIn, signOut } from './support/app';
+import { DUE_WORD, FIRST, podcastFor, SECOND } from './support/fixtures';
 import { phone } from './support/phone';
-import { requestsTo, server } from './support/server';
+import { holdAnswer, refusal, requestsTo, server } from './support/server';
 
 const keysOf = ({ user }) => [...phone.storage.keys()].filter((key) => key.includes(user.id));
 
@@ -58,4 +58,86 @@ test("deleting an account needs the network, and then erases that learner's data
 
   await launch();
   expect(screen.getByText('Understand real English, line by line')).toBeOnTheScreen();
+});
+
+async function deleteAccount() {
+  await openTab('Profile');
+  await press('Delete account');
+  await press('Delete everything');
+}
+
+/** Makes the device slow to read one kind of value, until the returned function is called. */
+function holdReads(area: string) {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  phone.beforeRead = (keys) => keys[0].includes(area) && released;
+  return release;
+}
+
+test('a 401 that arrives while the stores are still opening ends at sign-in', async () => {
+  server.routes['POST /activity/sync'] = refusal(401, 'unauthorized');
+  const release = holdReads('/reminder/');
+  await launchAs();
+  await settle(release);
+  expect(screen.getByLabelText('Email')).toBeOnTheScreen();
+});
+
+test("a launch that fails halfway leaves nothing of one learner's syncing under the next", async () => {
+  const record = { key: 'setting:level', value: 'cet6', stamp: 1, isUnsynced: true };
+  phone.storage.set(`user/${FIRST.user.id}/activity/v1/${record.key}`, JSON.stringify(record));
+  phone.isOnline = false;
+  const release = holdReads('/activity/');
+  const slowRead = phone.beforeRead;
+  phone.beforeRead = (keys) =>
+    keys[0].includes('/entitlement/') ? Promise.reject(new Error('The store is busy')) : slowRead(keys);
+  await launchAs();
+  await settle(release);
+  phone.beforeRead = slowRead;
+  await press('Try again');
+  await signOut();
+  await setOnline(true);
+  await signIn(SECOND);
+  await setOnline(false);
+  await setOnline(true);
+  expect(sentAs(SECOND)).toEqual([]);
+});
+
+test('a download that ends after the account was deleted leaves nothing on the device', async () => {
+  await launchAs();
+  await deleteAccount();
+  const { addDownload, listDownloads } = require('../src/services/downloads');
+  await addDownload(FIRST.user.id, podcastFor(false));
+  expect([keysOf(FIRST), await listDownloads(FIRST.user.id)]).toEqual([[], []]);
+});
+
+test("a deletion erases the device even when another request's 401 arrives first", async () => {
+  await launchAs();
+  const answer = holdAnswer('DELETE /account');
+  await deleteAccount();
+  server.routes['POST /activity/sync'] = refusal(401, 'unauthorized');
+  await setOnline(false);
+  await setOnline(true);
+  server.routes['POST /activity/sync'] = {};
+  await signIn(SECOND);
+  await settle(() => answer({}));
+  expect(keysOf(FIRST)).toEqual([]);
+  expect(screen.getByText('Hello, second')).toBeOnTheScreen();
+});
+
+test('a second try at deleting, after the answer to the first was lost, still erases the device', async () => {
+  await launchAs();
+  server.routes['DELETE /account'] = refusal(401, 'unauthorized');
+  await deleteAccount();
+  expect(screen.getByLabelText('Email')).toBeOnTheScreen();
+  expect(keysOf(FIRST)).toEqual([]);
+});
+
+test('a 401 for an old token leaves alone a session that another tab has stored since', async () => {
+  await launchAs();
+  phone.keychain.set('session-token', SECOND.token);
+  server.routes['POST /activity/sync'] = refusal(401, 'unauthorized');
+  await setOnline(false);
+  await setOnline(true);
+  expect(screen.getByLabelText('Email')).toBeOnTheScreen();
+  expect(phone.keychain.get('session-token')).toBe(SECOND.token);
 });

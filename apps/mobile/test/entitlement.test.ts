@@ -1,6 +1,7 @@
-import { launch, launchAs, leaveAndReturn, openTab, press, screen, setOnline } from './support/app';
+import { launch, launchAs, leaveAndReturn, openTab, press, screen, setOnline, settle } from './support/app';
+import { entitlementOf, FIRST } from './support/fixtures';
 import { phone } from './support/phone';
-import { requestsTo, server } from './support/server';
+import { holdAnswer, requestsTo, server } from './support/server';
 
 const HOUR_MS = 3_600_000;
 const checks = () => requestsTo('GET /billing/entitlement').length;
@@ -42,5 +43,29 @@ test('restoring does not wait for the cache to run out', async () => {
   expect(screen.getByText('This account has no active purchase.')).toBeOnTheScreen();
   server.isPro = true;
   await press('Restore purchases');
+  expect(screen.getByText('Pro')).toBeOnTheScreen();
+});
+
+test('Pro that runs out while the app is in view ends within a minute', async () => {
+  const expiresAt = new Date(Date.now() + HOUR_MS).toISOString();
+  server.routes['GET /billing/entitlement'] = () => ({
+    ...entitlementOf(FIRST, Date.now() < Date.parse(expiresAt)),
+    expiresAt,
+  });
+  await launchAs();
+  await openTab('Profile');
+  expect(screen.getByText('Pro')).toBeOnTheScreen();
+  jest.setSystemTime(Date.now() + HOUR_MS);
+  await settle(() => jest.advanceTimersByTimeAsync(60_000));
+  expect(screen.getByText('Free')).toBeOnTheScreen();
+});
+
+test('a slow answer from before a purchase does not lock Pro again', async () => {
+  const answer = holdAnswer('GET /billing/entitlement');
+  server.routes['POST /billing/purchase'] = entitlementOf(FIRST, true);
+  await launchAs();
+  await settle(() => require('../src/stores/entitlement').purchasePlan('yearly'));
+  await settle(() => answer(entitlementOf(FIRST, false)));
+  await openTab('Profile');
   expect(screen.getByText('Pro')).toBeOnTheScreen();
 });

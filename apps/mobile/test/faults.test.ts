@@ -1,4 +1,4 @@
-import { launch, launchAs, openTab, press, screen, settle } from './support/app';
+import { launch, launchAs, openTab, press, screen, settle, signIn } from './support/app';
 import { DUE_WORD, FIRST, podcastFor } from './support/fixtures';
 import { phone } from './support/phone';
 import { server } from './support/server';
@@ -33,6 +33,31 @@ describe('a failing device store', () => {
     await press('Try again');
     expect(screen.getByTestId('word-count')).toHaveTextContent('1');
   });
+});
+
+test.each(['{"id":"0000', '{}', 'null'])(
+  'stored values damaged to %s block no launch, and the server restores them',
+  async (damage) => {
+    Object.assign(server, { isPro: true, words: [DUE_WORD] });
+    await launchAs();
+    await openTab('Profile');
+    await press(/Save a word on tap/, 'switch');
+    for (const key of phone.storage.keys()) phone.storage.set(key, damage);
+    server.routes['POST /activity/sync'] = { records: [{ key: 'active:2027-01-05', value: true, stamp: 1 }] };
+    await launch();
+    await signIn();
+    expect(screen.getByTestId('word-count')).toHaveTextContent('1');
+    expect(screen.getByTestId('streak-count')).toHaveTextContent('1');
+  },
+);
+
+test('the answers kept on the device are trimmed to the newest thousand', async () => {
+  await launchAs();
+  const cache = require('../src/lib/responseCache').responseCache(FIRST.user.id);
+  for (let number = 1; number <= 1002; number += 1) await cache.setItem(`answer${number}`, 'kept');
+  await settle(undefined, 5000);
+  const kept = await Promise.all(['answer2', 'answer3', 'answer1002'].map(cache.getItem));
+  expect(kept).toEqual([undefined, 'kept', 'kept']);
 });
 
 describe('a screen that throws', () => {

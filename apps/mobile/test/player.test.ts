@@ -1,8 +1,8 @@
-import { launchAs, openTab, press, screen, setAppState, settle } from './support/app';
-import { FIRST } from './support/fixtures';
+import { launchAs, openTab, press, screen, setAppState, setOnline, settle } from './support/app';
+import { entitlementOf, FIRST } from './support/fixtures';
 import { phone } from './support/phone';
 import { players } from './support/player';
-import { refusal, requestsTo, server } from './support/server';
+import { holdAnswer, refusal, requestsTo, server } from './support/server';
 import { serveVideo, VIDEO } from './support/video';
 
 const player = () => players.at(-1);
@@ -54,6 +54,57 @@ test('P3: a player that reports 0 until it is ready seeks once it is, and 0 is n
   await settle(() => player().report(0));
   await press('Back');
   expect(savedPositions()).toEqual([]);
+});
+
+function playedElsewhere(positionMs: number) {
+  const value = { contentType: 'video', positionMs, passIndex: 1 };
+  return { records: [{ key: `progress:${VIDEO.id}`, value, stamp: Date.now() }] };
+}
+
+test('P1: a video opened on an old position moves to the newer one before it saves anything', async () => {
+  savedBefore(60_000);
+  const answer = holdAnswer('POST /activity/sync');
+  await openPlayer();
+  await settle(() => player().load());
+  await settle(() => player().advance(1), 0);
+  await settle(() => answer(playedElsewhere(480_000)));
+  await settle(() => player().advance(5));
+  expect(savedPositions()).toEqual([expect.closeTo(484_000, -4)]);
+});
+
+test('P1: a paused player that lands short of the position from another device saves nothing', async () => {
+  await openPlayer();
+  await settle(() => player().load());
+  await settle(() => player().advance(2), 0);
+  await press('Pause');
+  server.routes['POST /activity/sync'] = playedElsewhere(480_000);
+  await setOnline(false);
+  await setOnline(true);
+  expect(player().currentTime).toBeCloseTo(480, 2);
+  await settle(() => player().report(478.7));
+  await press('Back');
+  expect(savedPositions()).toEqual([2000]);
+});
+
+test('a time that is negative or no number is never sent to the server', async () => {
+  await openPlayer();
+  await settle(() => player().load());
+  await settle(() => player().advance(6), 0);
+  await settle(() => player().report(NaN), 0);
+  await settle(() => player().report(-0.02));
+  await press('Back');
+  expect(savedPositions().filter((ms) => !Number.isInteger(ms) || ms < 0)).toEqual([]);
+  expect(savedPositions().at(-1)).toBe(0);
+});
+
+test('an episode that plays across midnight counts on one day', async () => {
+  await openPlayer();
+  await settle(() => player().load());
+  await press('Pause');
+  jest.setSystemTime(new Date(2027, 0, 7, 0, 1));
+  await press('Play');
+  const stored = phone.storage.get(`user/${FIRST.user.id}/activity/v1/episode:${VIDEO.id}`);
+  expect(JSON.parse(stored).value).toBe('2027-01-06');
 });
 
 test('P4: when a seek lands early, the highlight follows the time that the player reports', async () => {
@@ -110,4 +161,18 @@ test('on a 2,000-line track, a word change renders only its own line again', asy
   await settle(() => player().report(5.1), 0);
   expect(screen.getByTestId('lit-word')).toHaveTextContent('second1');
   expect([...read]).toEqual([1]);
+});
+
+test('buying Pro on the Player fetches the whole track, and asks for no translation meanwhile', async () => {
+  const proTrack = serveVideo();
+  for (const line of serveVideo().lines) delete line.textZh;
+  server.routes['POST /billing/purchase'] = entitlementOf(FIRST, true);
+  await launchAs();
+  await openTab('Discover');
+  await press(new RegExp(`^${VIDEO.title}`));
+  const answer = holdAnswer('GET /videos/talk/subtitles');
+  await settle(() => require('../src/stores/entitlement').purchasePlan('yearly'));
+  await settle(() => answer(proTrack));
+  expect(screen.getAllByText('一句话')).not.toEqual([]);
+  expect(requestsTo('POST /translate')).toEqual([]);
 });

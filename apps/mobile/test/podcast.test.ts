@@ -100,3 +100,14 @@ test("only the latest seven downloads are kept, each in one tier's audio", async
   await addDownload(FIRST.user.id, { ...podcastFor(true), id: 'day9' });
   expect(downloadedFiles()).toEqual([...[3, 4, 5, 6, 7, 8].map((day) => `day${day}-4.mp3`), 'day9-5.mp3']);
 });
+
+test('the chosen speed holds when a download takes over', async () => {
+  await launchAs();
+  await openPodcast();
+  await press('Speed: 1×');
+  await press('0.75×', 'radio');
+  await press('Downloads');
+  await press('Download this episode');
+  await settle(() => players.at(-1).load(300));
+  expect(players.map(({ playbackRate }) => playbackRate)).toEqual([0.75, 0.75]);
+});

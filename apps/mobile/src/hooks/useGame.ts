@@ -27,7 +27,7 @@ export function useGame(roundId: string, questions: Question[], onFinish: (score
     if (!question) return;
     const correct = picked.map((position) => question.choices[position]).join(' ') === question.answer;
     feelVerdict(correct);
-    countUse('game', roundId);
+    if (index === 0) countUse('game', roundId);
     for (const { entryId } of question.words) {
       if (entryId) useVocabulary.getState().actions?.answer(entryId, { correct, inGame: true });
     }

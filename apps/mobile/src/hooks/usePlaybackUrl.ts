@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { api, failureOf } from '../lib/api';
+import { api } from '../lib/api';
 import { mediaUrl } from '../lib/serverAddress';
 
 /** The address is signed and expires, so each opening asks anew, and none changes while it plays. */
@@ -11,9 +11,4 @@ export function usePlaybackUrl(videoId: string) {
     staleTime: Infinity,
     gcTime: 0,
   });
-}
-
-export function isRemoved(error: unknown): boolean {
-  const failure = failureOf(error);
-  return failure.kind === 'refused' && (failure.status === 410 || failure.status === 404);
 }

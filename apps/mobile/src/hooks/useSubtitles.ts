@@ -1,13 +1,13 @@
 import type { SubtitleLine, SubtitleTrack } from '@english-podcast/core/wire/subtitles';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { api } from '../lib/api';
 import { useIsPro } from '../stores/entitlement';
 
+/** After a purchase the free track is not shown meanwhile: each of its lines would ask for a translation. */
 export function useSubtitles(videoId: string) {
   return useQuery({
     queryKey: ['subtitles', videoId, useIsPro()],
     queryFn: async () => (await api.get<SubtitleTrack>(`/videos/${videoId}/subtitles`)).data,
-    placeholderData: keepPreviousData,
     refetchOnWindowFocus: false,
   });
 }

@@ -1,8 +1,8 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { isRemoved } from '../lib/api';
 import { fetchVideo } from '../services/catalog';
 import { CATALOG_KEY, findListedVideo, markUnavailable } from '../services/videoCache';
 import { getPreference } from '../stores/activity';
-import { isRemoved } from './usePlaybackUrl';
 
 /** Answers at once from any list that holds the video, then asks whether it is still there. */
 export function useVideo(videoId: string) {

@@ -1,19 +1,8 @@
 import type { VideoItem } from '@english-podcast/core/wire/catalog';
-import type { List } from '@english-podcast/core/wire/common';
-import type { KeyWord } from '@english-podcast/core/wire/subtitles';
-import { api } from '../lib/api';
 import { mediaUrl } from '../lib/serverAddress';
-import { getPreference } from '../stores/activity';
-import { captureWords } from '../stores/capture';
+import { captureVideoWords } from '../stores/videoCapture';
 import { useEpisode } from './useEpisode';
 import { usePlaybackUrl } from './usePlaybackUrl';
-
-async function captureKeyWords(videoId: string): Promise<void> {
-  if (!getPreference('autoCapture')) return;
-  const params = { learnerLevel: getPreference('level'), capture: true };
-  const { data } = await api.get<List<KeyWord>>(`/videos/${videoId}/key-words`, { params });
-  await captureWords(data.items, 'video');
-}
 
 /** A video's playback. Watching it to the end for the first time adds its key words to the book. */
 export function useVideoEpisode(videoId: string, video: VideoItem | undefined, startMs: number | undefined) {
@@ -26,7 +15,7 @@ export function useVideoEpisode(videoId: string, video: VideoItem | undefined, s
     startMs,
     autoplay: true,
     onEnd(isFirstTime) {
-      if (isFirstTime) captureKeyWords(videoId).catch(() => undefined);
+      if (isFirstTime) void captureVideoWords(videoId);
     },
   });
   return {

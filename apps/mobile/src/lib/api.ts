@@ -1,5 +1,5 @@
 import type { ErrorBody } from '@english-podcast/core/wire/common';
-import axios, { type AxiosResponse, isAxiosError } from 'axios';
+import axios, { type AxiosResponse, CanceledError, isAxiosError } from 'axios';
 import { serverAddress } from './serverAddress';
 
 export type ApiFailure =
@@ -32,9 +32,20 @@ export function failureOf(error: unknown): ApiFailure {
   return data?.error ? { kind: 'refused', status, ...data.error } : { kind: 'failed' };
 }
 
-function noteServerTime(response: AxiosResponse): AxiosResponse {
+export function isRemoved(error: unknown): boolean {
+  const failure = failureOf(error);
+  return failure.kind === 'refused' && (failure.status === 410 || failure.status === 404);
+}
+
+function isOfThisSession({ config }: AxiosResponse): boolean {
+  return config.headers.get('Authorization') === session?.authorization;
+}
+
+function receive(response: AxiosResponse): AxiosResponse {
   const serverTime = Number(response.headers['x-server-time']);
   if (serverTime) serverAheadMs = serverTime - Date.now();
+  // An answer that outlives its session would be shown to, or stored for, the next learner. A deletion's is empty.
+  if (!isOfThisSession(response) && response.config.method !== 'delete') throw new CanceledError();
   return response;
 }
 
@@ -48,9 +59,8 @@ api.interceptors.request.use(
   { synchronous: true },
 );
 
-api.interceptors.response.use(noteServerTime, (error: unknown) => {
-  const isUnauthorized = isAxiosError(error) && error.response?.status === 401;
-  if (isUnauthorized && error.config?.headers.get('Authorization') === session?.authorization)
+api.interceptors.response.use(receive, (error: unknown) => {
+  if (isAxiosError(error) && error.response?.status === 401 && isOfThisSession(error.response))
     session?.onExpired();
   throw error;
 });

@@ -1,10 +1,12 @@
 import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
 import { QueryClient } from '@tanstack/react-query';
 import { failureOf } from './api';
-import { responseCache } from './responseCache';
+import { responseCache, trimResponseCache } from './responseCache';
 
 const FRESH_MS = 5 * 60_000;
 const KEPT_MS = 30 * 24 * 3_600_000;
+/** Long enough to stay out of the way of a launch. */
+const TRIM_AFTER_MS = 5000;
 
 function isWorthRetrying(failures: number, error: unknown): boolean {
   const failure = failureOf(error);
@@ -13,6 +15,7 @@ function isWorthRetrying(failures: number, error: unknown): boolean {
 
 /** Answers are kept on the device, each learner's apart. A query with `meta: { keep: false }` is not. */
 export function createQueryClient(userId: string): QueryClient {
+  setTimeout(() => trimResponseCache(userId).catch(() => undefined), TRIM_AFTER_MS);
   const { persisterFn } = experimental_createQueryPersister({
     storage: responseCache(userId),
     maxAge: KEPT_MS,

@@ -1,6 +1,7 @@
 import type { AsyncStorage } from '@tanstack/query-persist-client-core';
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { trimCacheFolder } from './cacheFolder';
 
 function folderOf(userId: string): Directory {
   return new Directory(Paths.cache, 'responses', userId);
@@ -21,6 +22,10 @@ export function responseCache(userId: string): AsyncStorage {
     },
     removeItem: async (key) => (await fileOf(key)).delete(),
   };
+}
+
+export async function trimResponseCache(userId: string): Promise<void> {
+  trimCacheFolder(folderOf(userId));
 }
 
 export async function eraseResponseCache(userId: string): Promise<void> {

@@ -1,16 +1,21 @@
 import { deviceStore, type KeyValueStore } from './deviceStore';
 
+/** A write that was under way when an account was deleted must not put anything back. */
+const erasedUsers = new Set<string>();
+
 /** One learner's values for one purpose. Every call rejects when the device's store fails. */
 export function userStorage(userId: string, area: string): KeyValueStore {
-  return within(`user/${userId}/${area}/`);
+  return within(userId, `${area}/`);
 }
 
 export async function eraseUserStorage(userId: string): Promise<void> {
-  const storage = within(`user/${userId}/`);
+  erasedUsers.add(userId);
+  const storage = within(userId, '');
   await storage.remove(await storage.keys());
 }
 
-function within(prefix: string): KeyValueStore {
+function within(userId: string, path: string): KeyValueStore {
+  const prefix = `user/${userId}/${path}`;
   const inFull = (key: string) => prefix + key;
   return {
     async keys() {
@@ -19,7 +24,8 @@ function within(prefix: string): KeyValueStore {
     },
     read: async (keys) => (keys.length > 0 ? deviceStore.read(keys.map(inFull)) : []),
     async write(pairs) {
-      if (pairs.length > 0) await deviceStore.write(pairs.map(([key, value]) => [inFull(key), value]));
+      if (pairs.length === 0 || erasedUsers.has(userId)) return;
+      await deviceStore.write(pairs.map(([key, value]) => [inFull(key), value]));
     },
     async remove(keys) {
       if (keys.length > 0) await deviceStore.remove(keys.map(inFull));

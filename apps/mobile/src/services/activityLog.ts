@@ -4,6 +4,7 @@ import {
   MAX_ACTIVITY_CHANGES,
   recordKey,
 } from '@english-podcast/core/activity/records';
+import { parseStored } from '@english-podcast/core/storedJson';
 import { stampAfter } from '@english-podcast/core/sync/clock';
 import type {
   ActivityRecord,
@@ -16,6 +17,10 @@ import type { KeyValueStore } from '../lib/deviceStore';
 
 interface StoredRecord extends ActivityRecord {
   isUnsynced: boolean;
+}
+
+function isWholeRecord({ key, value, stamp }: Partial<StoredRecord>): boolean {
+  return typeof key === 'string' && value !== undefined && Number.isInteger(stamp);
 }
 
 /** One learner's activity records on this device, each stored with its place in the sync queue. */
@@ -32,8 +37,10 @@ export class ActivityLog {
   async load(): Promise<void> {
     const records: Record<string, ActivityRecord> = {};
     for (const text of await this.storage.read(await this.storage.keys())) {
-      if (!text) continue;
-      const { isUnsynced, ...record } = JSON.parse(text) as StoredRecord;
+      const stored = parseStored<StoredRecord>(text, isWholeRecord);
+      // The next sync brings a damaged record back from the server.
+      if (!stored) continue;
+      const { isUnsynced, ...record } = stored;
       records[record.key] = record;
       if (isUnsynced) this.unsynced.add(record.key);
     }

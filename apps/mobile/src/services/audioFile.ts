@@ -1,6 +1,9 @@
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { createVideoPlayer } from 'expo-video';
+import { trimCacheFolder } from '../lib/cacheFolder';
+
+let hasTrimmed = false;
 
 /** iOS tells a file's type from its name. */
 function extensionOf(url: string): string {
@@ -17,6 +20,8 @@ export async function fetchAudio(url: string): Promise<string> {
   if (!response.ok) throw new Error(`The server answered ${response.status}`);
   const bytes = new Uint8Array(await response.arrayBuffer());
   folder.create({ intermediates: true, idempotent: true });
+  if (!hasTrimmed) trimCacheFolder(folder);
+  hasTrimmed = true;
   file.write(bytes);
   return file.uri;
 }

@@ -1,3 +1,4 @@
+import { parseStored } from '@english-podcast/core/storedJson';
 import type { PodcastEpisode } from '@english-podcast/core/wire/podcasts';
 import { mediaUrl } from '../lib/serverAddress';
 import { userStorage } from '../lib/storage';
@@ -19,12 +20,13 @@ const fileNameOf = ({ id, passes }: PodcastEpisode) => `${id}-${passes.length}.m
 
 async function readEpisodes(userId: string): Promise<PodcastEpisode[]> {
   const [stored] = await storageOf(userId).read([KEY]);
-  return stored ? (JSON.parse(stored) as PodcastEpisode[]) : [];
+  return parseStored<PodcastEpisode[]>(stored, Array.isArray) ?? [];
 }
 
 async function keepEpisodes(userId: string, episodes: PodcastEpisode[]): Promise<void> {
   await storageOf(userId).write([[KEY, JSON.stringify(episodes)]]);
-  await keepOnlyPodcastFiles(userId, episodes.map(fileNameOf));
+  // Read back: a download that ends after its account was deleted is not listed, and its file must go too.
+  await keepOnlyPodcastFiles(userId, (await readEpisodes(userId)).map(fileNameOf));
 }
 
 /** Latest download first. */

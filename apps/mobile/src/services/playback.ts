@@ -1,11 +1,7 @@
+import type { Span } from '@english-podcast/core/playback/karaoke';
 import { focusManager } from '@tanstack/react-query';
 import { createVideoPlayer, type VideoMetadata, type VideoPlayer } from 'expo-video';
 import { createStore } from 'zustand';
-
-export interface Span {
-  startMs: number;
-  endMs: number;
-}
 
 export interface PlaybackState {
   status: 'loading' | 'ready' | 'failed';
@@ -23,6 +19,8 @@ export interface PlaybackOptions {
   metadata: VideoMetadata;
   startMs: number;
   autoplay: boolean;
+  rate: number;
+  /** Called once, when it first plays. */
   onStart(): void;
   /** Time really spent playing, in small steps. A seek adds none. */
   onPlayed(elapsedMs: number): void;
@@ -35,6 +33,8 @@ const RESTING_TICK_SECONDS = 0.25;
 /** A tick short of five seconds, so that a killed app never loses more than five. */
 const SAVE_EVERY_MS = 4700;
 
+const wholeMs = (ms: number) => Math.max(0, Math.round(ms));
+
 /** One episode in the platform's player. All of it runs on the player's events, since locked phones stop timers. */
 export class Playback {
   readonly player: VideoPlayer;
@@ -43,12 +43,15 @@ export class Playback {
   /** A player reports 0 until it has loaded and made its first seek. That must not be saved. */
   private isAtStart = true;
   private hasLoaded = false;
+  private hasPlayed = false;
+  /** False until the learner plays or seeks. A seek of our own can land a little off, which is no progress. */
+  private isInUse = false;
   private wantsToPlay: boolean;
   private saved: { positionMs: number; at: number };
   private lastTickAt = Date.now();
 
   constructor(private readonly options: PlaybackOptions) {
-    const { uri, metadata, startMs, autoplay } = options;
+    const { uri, metadata, startMs, autoplay, rate } = options;
     this.wantsToPlay = autoplay;
     this.saved = { positionMs: startMs, at: Date.now() };
     this.store = createStore<PlaybackState>(() => ({
@@ -56,7 +59,7 @@ export class Playback {
       isPlaying: false,
       hasEnded: false,
       positionMs: startMs,
-      rate: 1,
+      rate,
     }));
     this.player = createVideoPlayer({ uri, metadata });
     this.player.staysActiveInBackground = true;
@@ -65,7 +68,7 @@ export class Playback {
     const subscriptions = [
       this.player.addListener('statusChange', ({ status }) => this.onStatus(status)),
       this.player.addListener('playingChange', ({ isPlaying }) => this.onPlaying(isPlaying)),
-      this.player.addListener('timeUpdate', ({ currentTime }) => this.onTime(Math.round(currentTime * 1000))),
+      this.player.addListener('timeUpdate', ({ currentTime }) => this.onTime(this.positionAt(currentTime))),
       this.player.addListener('playToEnd', () => this.onEnd()),
     ];
     this.stopListening = [
@@ -92,17 +95,15 @@ export class Playback {
 
   /** A seek ends any repeat, unless it names the next one. */
   seek(positionMs: number, loop?: Span): void {
-    const target = Math.max(0, positionMs);
-    this.store.setState({ positionMs: target, hasEnded: false, loop });
-    // A player can land a fraction of a millisecond early, which would be the line before.
-    if (this.hasLoaded) this.player.currentTime = (target + 0.4) / 1000;
+    this.isInUse = true;
+    this.moveTo(wholeMs(positionMs), loop);
   }
 
   /** Moves to a position that another device saved, without saving it again. */
   catchUp(positionMs: number): void {
-    if (this.state.isPlaying || positionMs === this.saved.positionMs) return;
+    this.isInUse = this.state.isPlaying;
     this.saved = { positionMs, at: Date.now() };
-    this.seek(positionMs);
+    this.moveTo(positionMs);
   }
 
   setRate(rate: number): void {
@@ -123,6 +124,12 @@ export class Playback {
     this.player.release();
   }
 
+  private moveTo(positionMs: number, loop?: Span): void {
+    this.store.setState({ positionMs, hasEnded: false, loop });
+    // A player can land a fraction of a millisecond early, which would be the line before.
+    if (this.hasLoaded) this.player.currentTime = (positionMs + 0.4) / 1000;
+  }
+
   private onStatus(status: VideoPlayer['status']): void {
     if (status === 'error') this.store.setState({ status: 'failed', isPlaying: false });
     if (status === 'loading') this.store.setState({ status: 'loading' });
@@ -130,7 +137,7 @@ export class Playback {
     this.store.setState({ status: 'ready' });
     if (this.hasLoaded) return;
     this.hasLoaded = true;
-    if (this.state.positionMs > 0) this.seek(this.state.positionMs, this.state.loop);
+    if (this.state.positionMs > 0) this.moveTo(this.state.positionMs, this.state.loop);
     this.settle();
     if (this.wantsToPlay) this.play();
   }
@@ -141,9 +148,16 @@ export class Playback {
       // Here and not in `play`: the lock screen and the end of buffering start the player too.
       this.player.playbackRate = this.state.rate;
       this.store.setState({ hasEnded: false });
-      this.options.onStart();
+      if (!this.hasPlayed) this.onFirstPlay();
+      this.isInUse = true;
     }
     this.settle();
+  }
+
+  private onFirstPlay(): void {
+    this.hasPlayed = true;
+    this.saved.at = Date.now();
+    this.options.onStart();
   }
 
   private settle(): void {
@@ -156,6 +170,11 @@ export class Playback {
       this.player.timeUpdateEventInterval = isPlaying || isInView ? RESTING_TICK_SECONDS : 0;
       this.saveIfMoved();
     }
+  }
+
+  /** A player can report no time at all. The server would refuse that, and every record queued with it. */
+  private positionAt(seconds: number): number {
+    return Number.isFinite(seconds) ? wholeMs(seconds * 1000) : this.state.positionMs;
   }
 
   private onTime(positionMs: number): void {
@@ -182,7 +201,7 @@ export class Playback {
       this.play();
     } else if (!hasEnded && !this.isAtStart) {
       // Android can report one end twice.
-      this.store.setState({ hasEnded: true, positionMs: Math.round(this.player.currentTime * 1000) });
+      this.store.setState({ hasEnded: true, positionMs: this.positionAt(this.player.currentTime) });
       this.pause();
       this.save();
       this.options.onEnd();
@@ -191,7 +210,7 @@ export class Playback {
 
   /** An idle device writes nothing, so it cannot outdate the one that is in use. */
   private saveIfMoved(): void {
-    if (!this.isAtStart && this.state.positionMs !== this.saved.positionMs) this.save();
+    if (this.isInUse && !this.isAtStart && this.state.positionMs !== this.saved.positionMs) this.save();
   }
 
   private save(): void {

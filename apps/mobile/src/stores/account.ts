@@ -1,7 +1,8 @@
+import { parseStored } from '@english-podcast/core/storedJson';
 import type { Session, User } from '@english-podcast/core/wire/accounts';
 import type { Entitlement } from '@english-podcast/core/wire/billing';
 import { create } from 'zustand';
-import { api, attachSession, detachSession } from '../lib/api';
+import { api, attachSession, detachSession, failureOf } from '../lib/api';
 import { deviceStore } from '../lib/deviceStore';
 import { tokenStore } from '../services/tokenStore';
 import { closeUserData, eraseUserData, openUserData } from './userData';
@@ -15,15 +16,19 @@ type AccountState =
 
 const USER_KEY = 'account/v1/user';
 
+const ignore = () => undefined;
+
 export const useAccount = create<AccountState>(() => ({ status: 'starting' }));
 
 export const useUser = () =>
   useAccount((account) => (account.status === 'signedIn' ? account.user : undefined));
 
 async function enter(token: string, user: User, entitlement?: Entitlement): Promise<void> {
-  attachSession(token, () => void leave('expired'));
+  const opening = openUserData(user.id, entitlement);
+  // The first sync can be refused before the last store has opened, which would then stay open.
+  attachSession(token, () => void opening.then(() => expire(token), ignore));
   try {
-    await openUserData(user.id, entitlement);
+    await opening;
   } catch (error) {
     closeUserData();
     detachSession();
@@ -32,24 +37,50 @@ async function enter(token: string, user: User, entitlement?: Entitlement): Prom
   useAccount.setState({ status: 'signedIn', user }, true);
 }
 
-async function leave(because: 'left' | 'expired'): Promise<void> {
+function close(because: 'left' | 'expired'): void {
   detachSession();
   closeUserData();
   useAccount.setState({ status: 'signedOut', because }, true);
+}
+
+async function forgetSession(): Promise<void> {
   // Either one gone is enough to stay signed out.
   await Promise.allSettled([tokenStore.clear(), deviceStore.remove([USER_KEY])]);
 }
 
-/** Makes no request, so that launching offline signs nobody out. */
-export async function restoreSession(): Promise<void> {
+async function leave(): Promise<void> {
+  close('left');
+  await forgetSession();
+}
+
+async function expire(token: string): Promise<void> {
+  close('expired');
+  // Another browser tab may have signed in anew.
+  if ((await tokenStore.read().catch(() => token)) === token) await forgetSession();
+}
+
+async function readSession(): Promise<void> {
   try {
+    // A keychain that has lost its key fails for good. Signing in again replaces the token.
+    const [token, [stored]] = await Promise.all([
+      tokenStore.read().catch(ignore),
+      deviceStore.read([USER_KEY]),
+    ]);
+    const user = parseStored<User>(stored, ({ id, authSubject }) => id && authSubject);
+    if (token && user) await enter(token, user);
     // A token without its user has outlived an uninstall in the iOS keychain.
-    const [token, [user]] = await Promise.all([tokenStore.read(), deviceStore.read([USER_KEY])]);
-    if (token && user) await enter(token, JSON.parse(user) as User);
-    else useAccount.setState({ status: 'signedOut', because: 'new' }, true);
+    else useAccount.setState({ status: 'signedOut', because: stored ? 'expired' : 'new' }, true);
   } catch {
     useAccount.setState({ status: 'unreadable' }, true);
   }
+}
+
+let restoring: Promise<void> | undefined;
+
+/** Makes no request, so that launching offline signs nobody out. Calls that overlap share one reading. */
+export function restoreSession(): Promise<void> {
+  restoring ??= readSession().finally(() => (restoring = undefined));
+  return restoring;
 }
 
 export async function beginSession({ token, user, entitlement }: Session): Promise<void> {
@@ -60,12 +91,21 @@ export async function beginSession({ token, user, entitlement }: Session): Promi
 }
 
 export async function signOut(): Promise<void> {
-  api.delete('/auth/session').catch(() => undefined);
-  await leave('left');
+  api.delete('/auth/session').catch(ignore);
+  await leave();
 }
 
 export async function deleteAccount(userId: string): Promise<void> {
-  await api.delete('/account');
-  await leave('left');
+  try {
+    await api.delete('/account');
+  } catch (error) {
+    // After an earlier try whose answer was lost, this is the last chance to clear the device.
+    const failure = failureOf(error);
+    if (failure.kind === 'refused' && failure.status === 401) await eraseUserData(userId);
+    throw error;
+  }
+  // Another request's 401 can end the session first, and someone else may have signed in since.
+  const account = useAccount.getState();
+  if (account.status === 'signedIn' && account.user.id === userId) await leave();
   await eraseUserData(userId);
 }

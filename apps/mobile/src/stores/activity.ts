@@ -22,11 +22,12 @@ export const useActivity = create<ActivityState>(() => ({ records: {}, cannotSav
 let open: { log: ActivityLog; saving: SyncLoop; syncing: SyncLoop } | undefined;
 
 async function save(log: ActivityLog): Promise<void> {
+  const report = (cannotSave: boolean) => open?.log === log && useActivity.setState({ cannotSave });
   try {
     await log.save();
-    useActivity.setState({ cannotSave: false });
+    report(false);
   } catch (error) {
-    useActivity.setState({ cannotSave: true });
+    report(true);
     throw error;
   }
 }
@@ -49,8 +50,14 @@ export async function openActivity(userId: string): Promise<void> {
 export function closeActivity(): void {
   open?.saving.stop();
   open?.syncing.stop();
+  // A last try for what the store has refused so far.
+  open?.log.save().catch(() => undefined);
   open = undefined;
   useActivity.setState(useActivity.getInitialState());
+}
+
+export function syncActivityNow(): void {
+  open?.syncing.request();
 }
 
 export function putRecord<Kind extends ActivityKind>(

@@ -27,16 +27,17 @@ export async function captureWords(
   words: readonly KeyWord[],
   source: WordSource,
   { limit, onlyAboveLevel }: { limit?: number; onlyAboveLevel?: boolean } = {},
-): Promise<void> {
-  if (!getPreference('autoCapture')) return;
-  await loadBook();
-  const { book } = useVocabulary.getState();
-  if (!book) return;
+): Promise<Capture | undefined> {
+  if (words.length === 0 || !getPreference('autoCapture')) return undefined;
+  const book = await loadBook();
+  if (!book) return undefined;
   const aboveLevel = onlyAboveLevel ? getPreference('level') : undefined;
   const drafts = chooseCaptures(words, book, { limit, aboveLevel }).map((word) =>
     draftFromDictionary(word, source),
   );
   const result = await addWords(drafts, 'automatic');
-  if (result && result.added.length + result.capped > 0)
-    useCapture.setState({ capture: { ...result, source } });
+  if (!result || result.added.length + result.capped === 0) return undefined;
+  const capture = { ...result, source };
+  useCapture.setState({ capture });
+  return capture;
 }

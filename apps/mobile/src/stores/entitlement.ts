@@ -1,4 +1,5 @@
 import { entitlementIsStale } from '@english-podcast/core/accounts/entitlement';
+import { parseStored } from '@english-podcast/core/storedJson';
 import type { Entitlement, Plan } from '@english-podcast/core/wire/billing';
 import { create } from 'zustand';
 import { userStorage } from '../lib/storage';
@@ -11,11 +12,13 @@ interface CachedEntitlement {
 }
 
 const KEY = 'cached';
+/** Pro can run out while the app stays in view. */
+const CHECK_EVERY_MS = 60_000;
 const storageOf = (userId: string) => userStorage(userId, 'entitlement/v1');
 
 export const useEntitlement = create<CachedEntitlement>(() => ({ checkedAt: 0 }));
 
-let open: { userId: string; refreshing: SyncLoop } | undefined;
+let open: { userId: string; refreshing: SyncLoop; timer: ReturnType<typeof setInterval> } | undefined;
 
 export const useIsPro = () => useEntitlement(({ entitlement }) => entitlement?.isPro ?? false);
 export const getIsPro = () => useEntitlement.getState().entitlement?.isPro ?? false;
@@ -31,24 +34,35 @@ function accept(entitlement: Entitlement): Entitlement {
   return entitlement;
 }
 
+/** An answer that a purchase has overtaken is out of date, and would lock Pro again for a day. */
+async function ask(question: () => Promise<Entitlement>): Promise<Entitlement> {
+  const before = useEntitlement.getState().entitlement;
+  const answer = await question();
+  const { entitlement } = useEntitlement.getState();
+  return entitlement !== before && entitlement?.isPro ? entitlement : accept(answer);
+}
+
 async function refreshIfStale(): Promise<void> {
   const { entitlement, checkedAt } = useEntitlement.getState();
   if (!entitlement || entitlementIsStale(entitlement, checkedAt, Date.now()))
-    accept(await billing.getEntitlement());
+    await ask(billing.getEntitlement);
 }
 
 export async function openEntitlement(userId: string, fromSignIn?: Entitlement): Promise<void> {
   const [stored] = await storageOf(userId).read([KEY]);
-  if (stored) useEntitlement.setState(JSON.parse(stored) as CachedEntitlement);
-  open = { userId, refreshing: startSyncLoop(refreshIfStale) };
+  const cached = parseStored<CachedEntitlement>(stored, ({ entitlement }) => entitlement?.userId === userId);
+  if (cached) useEntitlement.setState(cached);
+  const refreshing = startSyncLoop(refreshIfStale);
+  open = { userId, refreshing, timer: setInterval(refreshing.request, CHECK_EVERY_MS) };
   if (fromSignIn) accept(fromSignIn);
 }
 
 export function closeEntitlement(): void {
   open?.refreshing.stop();
+  clearInterval(open?.timer);
   open = undefined;
   useEntitlement.setState(useEntitlement.getInitialState(), true);
 }
 
 export const purchasePlan = (planId: Plan['id']) => billing.purchase(planId).then(accept);
-export const restorePurchases = () => billing.restore().then(accept);
+export const restorePurchases = () => ask(billing.restore);

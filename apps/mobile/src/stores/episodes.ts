@@ -7,7 +7,7 @@ import type { VideoMetadata } from 'expo-video';
 import { Playback } from '../services/playback';
 import { useAccount } from './account';
 import { completeActivity } from './achievements';
-import { saveProgress, useActivity } from './activity';
+import { saveProgress, syncActivityNow, useActivity } from './activity';
 import { countUse } from './caps';
 
 export interface Episode {
@@ -25,7 +25,13 @@ export interface Episode {
 
 /** Time played by day and episode, so that leaving the screen for a moment does not start the minute again. */
 const playedMs = new Map<string, number>();
-useAccount.subscribe(() => playedMs.clear());
+/** By episode, so that the speed outlasts a retry, a finished download or a purchase, which each replace the player. */
+const rates = new Map<string, number>();
+
+useAccount.subscribe(() => {
+  playedMs.clear();
+  rates.clear();
+});
 
 function addPlayed(contentId: string, elapsedMs: number): void {
   const key = `${localDate(Date.now())}/${contentId}`;
@@ -43,10 +49,12 @@ export function startEpisode(uri: string, episode: Episode): { playback: Playbac
   const { contentId, contentType, metadata, durationMs, autoplay } = episode;
   let known = savedPosition(contentId);
   let hasFinished = known?.finished ?? false;
+  let hasSaved = false;
   const playback = new Playback({
     uri,
     metadata,
     autoplay,
+    rate: rates.get(contentId) ?? 1,
     startMs: episode.startMs ?? resumePosition(known?.positionMs, durationMs),
     onStart: () => countUse('episode', contentId),
     onPlayed: (elapsedMs) => addPlayed(contentId, elapsedMs),
@@ -57,18 +65,25 @@ export function startEpisode(uri: string, episode: Episode): { playback: Playbac
     onSave(positionMs, hasEnded) {
       const finished = hasEnded || (known?.finished ?? false);
       const passIndex = episode.passAt?.(positionMs) ?? 1;
-      saveProgress(contentId, { contentType, positionMs, passIndex, durationMs, finished });
+      known = { contentType, positionMs, passIndex, durationMs, finished };
+      hasSaved = true;
+      saveProgress(contentId, known);
     },
   });
   const stopFollowing = useActivity.subscribe(() => {
     const latest = savedPosition(contentId);
-    if (latest && latest.positionMs !== known?.positionMs) playback.catchUp(latest.positionMs);
+    // In its first seconds, even a playing episode gives way: it began where this device last heard that it was.
+    const mayMove = hasSaved ? !playback.state.isPlaying : episode.startMs === undefined;
+    if (mayMove && latest && latest.positionMs !== known?.positionMs)
+      playback.catchUp(resumePosition(latest.positionMs, durationMs));
     known = latest;
   });
+  syncActivityNow();
   return {
     playback,
     stop() {
       stopFollowing();
+      rates.set(contentId, playback.state.rate);
       playback.dispose();
     },
   };

@@ -7,17 +7,23 @@ import { closeActivity, openActivity } from './activity';
 import { closeEntitlement, openEntitlement } from './entitlement';
 import { closeReminder, openReminder } from './reminder';
 import { dismissToast } from './toast';
-import { closeVocabulary, openVocabulary, whenVocabularyClosed } from './vocabulary';
+import { closeVideoCapture, openVideoCapture } from './videoCapture';
+import { closeVocabulary, openVocabulary } from './vocabulary';
 
 /** Loads what this device holds for a learner, and starts to sync it. */
 export async function openUserData(userId: string, entitlement?: Entitlement): Promise<void> {
-  await Promise.all([openActivity(userId), openEntitlement(userId, entitlement), openVocabulary(userId)]);
+  const opening = [openActivity(userId), openEntitlement(userId, entitlement), openVocabulary(userId)];
+  // Even after a failure: a store that opened after the rest were closed would go on syncing for the next learner.
+  await Promise.allSettled(opening);
+  await Promise.all(opening);
   await openReminder(userId);
   openAchievements();
+  openVideoCapture(userId);
 }
 
 /** Unsynced edits stay on the device, for this learner's next sign-in. */
 export function closeUserData(): void {
+  closeVideoCapture();
   closeAchievements();
   closeReminder();
   closeActivity();
@@ -27,6 +33,5 @@ export function closeUserData(): void {
 }
 
 export async function eraseUserData(userId: string): Promise<void> {
-  await whenVocabularyClosed();
   await Promise.all([eraseUserStorage(userId), eraseResponseCache(userId), eraseDownloads(userId)]);
 }

@@ -11,9 +11,6 @@ import { type BookHealth, BookSession } from '../services/bookSession';
 import { becomeSoleWriter } from '../services/soleWriter';
 import { getIsPro } from './entitlement';
 
-/** Home draws from the summary, and gets this long to itself before the whole book is parsed. */
-const HOME_FIRST_MS = 1000;
-
 interface VocabularyState extends BookHealth {
   /** `unreadable` is a failure of the device's store, and never means an empty book. */
   status: 'loading' | 'unreadable' | 'ready';
@@ -43,7 +40,6 @@ export const useVocabulary = create<VocabularyState>(() => ({
 
 interface OpenBook {
   userId: string;
-  timer?: ReturnType<typeof setTimeout>;
   loading?: Promise<void>;
   /** Identifies the latest claim to write: a retry takes over from this tab's own earlier one. */
   claim?: object;
@@ -94,11 +90,13 @@ async function read(target: OpenBook): Promise<void> {
   useVocabulary.setState({ ...viewOf(stored.book), actions, isDamaged: stored.isDamaged, status: 'ready' });
 }
 
-/** Reads the book now if it has not been read, or failed to be. `status` tells how that went. */
-export async function loadBook(): Promise<void> {
-  if (!open) return;
-  open.loading ??= read(open);
-  await open.loading;
+/** Reads the book now if it has not been read, or failed to be. Undefined if that fails, or its learner leaves. */
+export async function loadBook(): Promise<Book | undefined> {
+  const target = open;
+  if (!target) return undefined;
+  target.loading ??= read(target);
+  await target.loading;
+  return open === target ? useVocabulary.getState().book : undefined;
 }
 
 export async function openVocabulary(userId: string): Promise<void> {
@@ -107,23 +105,14 @@ export async function openVocabulary(userId: string): Promise<void> {
   const summary = await readSummary(storageOf(userId));
   if (open !== target) return;
   useVocabulary.setState({ summary });
-  if (summary?.live && countsFromSummary(summary, Date.now())) {
-    target.timer = setTimeout(() => void loadBook(), HOME_FIRST_MS);
-  } else {
-    void loadBook();
-  }
+  // Home draws from the summary when it can, and has the whole book read once it is on show.
+  if (!summary?.live || !countsFromSummary(summary, Date.now())) void loadBook();
 }
 
 export function closeVocabulary(): void {
-  clearTimeout(open?.timer);
   lastClose = open?.session?.close() ?? lastClose;
   open = undefined;
   useVocabulary.setState(useVocabulary.getInitialState(), true);
-}
-
-/** Resolves when the closed book's last write has been tried. */
-export async function whenVocabularyClosed(): Promise<void> {
-  await lastClose;
 }
 
 export function syncVocabularyNow(): void {
@@ -132,8 +121,5 @@ export function syncVocabularyNow(): void {
 
 /** The one way into the book. Undefined when the book cannot be read, in which case nothing was saved. */
 export async function addWords(drafts: WordDraft[], mode: AddMode): Promise<AddResult | undefined> {
-  const target = open;
-  await loadBook();
-  if (open !== target) return undefined;
-  return useVocabulary.getState().actions?.add(drafts, mode);
+  return (await loadBook()) && useVocabulary.getState().actions?.add(drafts, mode);
 }

@@ -7,6 +7,8 @@ function newPhone() {
     keychain: new Map<string, string>(),
     failsToRead: false,
     failsToWrite: false,
+    /** Called with the keys of each read, which waits for it and fails with it. */
+    beforeRead: (_keys: string[]): unknown => undefined,
     notifications: {
       status: 'unasked',
       answer: 'allowed',

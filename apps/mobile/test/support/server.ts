@@ -15,6 +15,14 @@ export function refusal(status: number, code: string) {
   return new Reply(status, { error: { code, message: code } });
 }
 
+/** Keeps a route's answers back until the returned function gives one. */
+export function holdAnswer(route: string) {
+  let give;
+  const answer = new Promise((resolve) => (give = resolve));
+  server.routes[route] = () => answer;
+  return give;
+}
+
 function sessionOf(learner) {
   return { token: learner.token, user: learner.user, entitlement: entitlementOf(learner, server.isPro) };
 }
@@ -64,7 +72,7 @@ export function requestsTo(route: string) {
   return server.requests.filter((request) => request.route === route);
 }
 
-function replyTo(config): Reply {
+async function replyTo(config): Promise<Reply> {
   const request = {
     route: `${config.method.toUpperCase()} ${config.url}`,
     learner: LEARNERS.find(({ token }) => config.headers.get('Authorization') === `Bearer ${token}`),
@@ -74,14 +82,14 @@ function replyTo(config): Reply {
   server.requests.push(request);
   if (!request.learner && !request.route.startsWith('POST /auth/')) return refusal(401, 'unauthorized');
   const route = server.routes[request.route] ?? refusal(404, 'not_found');
-  const answer = typeof route === 'function' ? route(request) : route;
+  const answer = typeof route === 'function' ? await route(request) : route;
   return answer instanceof Reply ? answer : new Reply(200, answer);
 }
 
 export async function fakeAdapter(config) {
   const { AxiosError } = require('axios');
   if (!phone.isOnline) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
-  const { status, data } = replyTo(config);
+  const { status, data } = await replyTo(config);
   const response = { status, data: JSON.stringify(data), headers: {}, config };
   if (status >= 400) throw new AxiosError(`Status ${status}`, undefined, config, undefined, response);
   return response;

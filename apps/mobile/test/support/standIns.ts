@@ -16,7 +16,10 @@ const sized = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
 const STAND_INS = {
   '@react-native-async-storage/async-storage': () => ({
     getAllKeys: reading(() => [...phone.storage.keys()]),
-    multiGet: reading((keys) => keys.map((key) => [key, phone.storage.get(key) ?? null])),
+    multiGet: reading(async (keys) => {
+      await phone.beforeRead(keys);
+      return keys.map((key) => [key, phone.storage.get(key) ?? null]);
+    }),
     async multiSet(pairs) {
       if (phone.failsToWrite) throw new Error('database or disk is full');
       for (const [key, value] of pairs) phone.storage.set(key, value);
@@ -75,7 +78,8 @@ const STAND_INS = {
   }),
   'expo-video': videoStandIn,
   'expo-speech': () => ({ speak: (_text, { onDone }) => onDone(), stop: async () => {} }),
-  '@expo/vector-icons/Ionicons': () => 'Ionicons',
+  '@expo/vector-icons/Ionicons': () =>
+    Object.assign((props) => require('react').createElement('Ionicons', props), { loadFont: async () => {} }),
   'react-native-safe-area-context': () => require('react-native-safe-area-context/jest/mock').default,
   'react-native-worklets': () => require('react-native-worklets/lib/module/mock'),
   'react-native-reanimated': () => require('react-native-reanimated/mock'),

@@ -1,4 +1,4 @@
-interface Span {
+export interface Span {
   startMs: number;
   endMs: number;
 }

@@ -1,3 +1,4 @@
+import { parseStored } from '../storedJson';
 import { Book } from './book';
 import { type BookSummary, summarise } from './counts';
 import type { VocabEntry } from './entry';
@@ -29,12 +30,8 @@ interface Head {
   summary: BookSummary;
 }
 
-function parseOrSkip<T>(text: string | undefined): T | undefined {
-  try {
-    return JSON.parse(text ?? '') as T;
-  } catch {
-    return undefined;
-  }
+function isWholePage({ entries, unsynced }: Partial<Page>): boolean {
+  return Array.isArray(unsynced) && Boolean(entries?.every(({ id, word, stamps }) => id && word && stamps));
 }
 
 function inBatches<T>(items: T[]): T[][] {
@@ -45,7 +42,7 @@ function inBatches<T>(items: T[]): T[][] {
 
 async function readHead(storage: BookStorage): Promise<Head | undefined> {
   const [text] = await storage.read([HEAD_KEY]);
-  return parseOrSkip<Head>(text);
+  return parseStored<Head>(text, ({ summary }) => Array.isArray(summary?.days));
 }
 
 export async function readSummary(storage: BookStorage): Promise<BookSummary | undefined> {
@@ -105,7 +102,7 @@ export class StoredBook {
     for (const batch of inBatches(numbers)) {
       const texts = await this.storage.read(batch.map((number) => PAGE_PREFIX + number));
       batch.forEach((number, index) => {
-        const page = parseOrSkip<Page>(texts[index]);
+        const page = parseStored<Page>(texts[index], isWholePage);
         if (!page) return;
         const ids = page.entries.map((entry) => entry.id);
         this.book.load(page.entries, page.unsynced);
