@@ -1,4 +1,4 @@
-import { decodeText } from '../decodeText';
+import { plainTextOf } from '../plainText';
 import { readSubtitleFile, type SubtitleFile } from '../subtitles/file';
 import { assessSentences, type LevelAssessment } from './assess';
 import { sentencesOf } from './sentences';
@@ -34,7 +34,7 @@ async function readTranscript(path: string): Promise<Transcript> {
       `Cannot analyze ${path}: it is larger than the limit of ${MAX_TEXT_BYTES / 1024 / 1024} MB`,
     );
   }
-  const { text } = decodeText(Buffer.from(file.bytes));
+  const { text } = plainTextOf(file.bytes);
   if (NOT_TEXT.test(text))
     throw new Error(`Cannot analyze ${path}: it is not plain text (if it is, save it as UTF-8)`);
   return CUE_TIMES.test(text) ? readSubtitles(file) : { text };

@@ -4,12 +4,14 @@ import { cannotRead } from '../fileFault';
 
 /** Reads YAML, and so JSON too. */
 export async function readDocument(path: string): Promise<unknown> {
-  const [{ parse }, { decodeText }] = await Promise.all([import('yaml'), import('../decodeText')]);
-  const bytes = await readFile(path).catch(cannotRead(path));
+  const [{ parse }, { plainTextOf }] = await Promise.all([import('yaml'), import('../plainText')]);
+  const { text, isMisread } = plainTextOf(await readFile(path).catch(cannotRead(path)));
+  if (isMisread) throw new Error(`The text of ${path} would be garbled: save it as UTF-8.`);
+  if (text.trim() === '') throw new Error(`${path} is empty.`);
   try {
-    return parse(decodeText(bytes).text);
+    return parse(text);
   } catch (error) {
-    throw new Error(`${path} is not valid YAML: ${(error as Error).message}`);
+    throw new Error(`${path} is not valid YAML: ${(error as Error).message.split(':\n')[0]}`);
   }
 }
 

@@ -1,5 +1,4 @@
-import { decodeText } from '../decodeText';
-import { countHan } from './chineseText';
+import { plainTextOf } from '../plainText';
 import { textOf, type Cue } from './cue';
 import { SubtitleError } from './error';
 import { isAss, readAss } from './formats/ass';
@@ -12,8 +11,6 @@ import { withoutRollingRepeats } from './rolling';
 const NOT_SUBTITLES = 'it holds no subtitles (SRT, WebVTT, ASS, YouTube json3 or Whisper JSON)';
 /** What Chinese or curly quotes turn into when they are read in the wrong encoding. */
 const GARBLED = /[\uFFFD\uFF61-\uFF9F]|(?:(?!\s)[\u0080-\u02FF]){4}|â€|Ã[\u0080-\u009F\u00A1-\u00BF]|锟斤拷/;
-const OTHER_SCRIPTS = /^(EUC-|Shift_JIS|KOI8|ISO-8859-[5-8]|windows-(125[1356]|874))/;
-const MIN_BIG5_CHARACTERS = 60;
 const MAX_PIECES = 5 * MAX_TRACK_WORDS;
 const SHOWN_WITHOUT_END_MS = 2000;
 
@@ -23,21 +20,15 @@ export function readCues(bytes: Uint8Array): Cue[] {
   if (bytes.length > MAX_SUBTITLE_BYTES) {
     throw new SubtitleError(`it is larger than the limit of ${MAX_SUBTITLE_BYTES / 1024 / 1024} MB`);
   }
-  const { text, encoding } = decodeText(Buffer.from(bytes));
+  const { text, isMisread } = plainTextOf(bytes);
   checkPieceCount(text);
-  const cues = readerFor(text)(text.replace(/\r+\n?/g, '\n')).filter((cue) => cue.rows.length > 0);
+  const cues = readerFor(text)(text).filter((cue) => cue.rows.length > 0);
   if (cues.length === 0) throw new SubtitleError(NOT_SUBTITLES);
   checkCues(cues);
-  if (isMisread(text, encoding)) throw new SubtitleError('its text would be garbled: save it as UTF-8');
+  if (isMisread) throw new SubtitleError('its text would be garbled: save it as UTF-8');
   return withoutRollingRepeats(cues.toSorted((a, b) => a.startMs - b.startMs)).map((cue) =>
     cue.endMs > cue.startMs ? cue : { ...cue, endMs: cue.startMs + SHOWN_WITHOUT_END_MS },
   );
-}
-
-/** A few Chinese characters in an old encoding also pass for Japanese, Korean or other Chinese characters. */
-function isMisread(text: string, encoding: string): boolean {
-  if (encoding === 'Big5') return countHan(text) < MIN_BIG5_CHARACTERS;
-  return encoding === 'GB18030' ? /\p{Co}/u.test(text) : OTHER_SCRIPTS.test(encoding);
 }
 
 /** Refuses, before any parsing, a file of more words, rows and tags than a track within the limits has. */

@@ -66,6 +66,12 @@ test('a subtitle file past the limit is refused by name of the limit', async () 
   expect(stderr).toBe('subtitles: is larger than the limit of 20 MB');
 });
 
+test('a thumbnail that is no picture is refused at once', async () => {
+  const form = await uploadForm(at('Bee dances.avi'), CAPTIONS.english);
+  form.set('thumbnail', new Blob(['not a picture']), 'cover.jpg');
+  expect((await steps.add(form)).message).toBe('thumbnail: must be a JPEG, PNG or WebP picture');
+});
+
 test('a corrected track is a new revision that keeps the word times', async () => {
   await cli('export-track', id, at('track.vtt'));
   writeFileSync(

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { beforeAll, expect, test } from 'vitest';
+import { submission } from '../support/audio';
 import { createStorage } from '../support/dataFolder';
 import { spawnServer } from '../support/program';
 import { startTestServer } from '../support/server';
@@ -35,6 +36,41 @@ test('broken JSON, a broken address and an unknown address each get the error sh
   for (const reply of replies) {
     expect(await reply.json()).toEqual({ error: { code: expect.any(String), message: expect.any(String) } });
   }
+});
+
+test.each(['/vocab/parse', '/editor/videos', '/editor/lessons'])(
+  'a form that is cut short is refused by %s',
+  async (path) => {
+    const token = path.startsWith('/editor') ? server.editorToken : learner.token;
+    const reply = await fetch(server.url + path, {
+      method: 'POST',
+      headers: { authorization: `Bearer ${token}`, 'content-type': 'multipart/form-data; boundary=b' },
+      body: '--b\r\nContent-Disposition: form-data; name="subtitles"; filename="a"\r\n\r\nabc',
+    });
+    expect([reply.status, (await reply.json()).error.message]).toEqual([
+      400,
+      expect.stringMatching(/^body: /),
+    ]);
+  },
+);
+
+test('an upload past its limit is refused, and never cut short', async () => {
+  const form = submission({}, { audio: Buffer.alloc(20 * 1024 ** 2 + 1) });
+  const { status, body } = await server.editor.post('/editor/patterns', form);
+  expect([status, body.error.message]).toEqual([413, 'audio: is larger than the limit of 20 MB']);
+});
+
+test('a parameter with no value counts as not sent', async () => {
+  expect((await learner.get('/lessons?country=')).status).toBe(200);
+});
+
+test.each([
+  ['publishAt', '0000-01-01T00:00:00Z'],
+  ['publishAt', '9999-12-31T23:59:59-23:00'],
+  ['title', 'Two\nrows'],
+])("an editor's bad %s is refused by name", async (field, value) => {
+  const { status, body } = await server.editor.call('PATCH', '/editor/videos/any', { [field]: value });
+  expect([status, body.error.message]).toEqual([400, expect.stringMatching(`^${field}: `)]);
 });
 
 test('the fullest log holds no token, note, search or signature, even of a query that failed', async () => {

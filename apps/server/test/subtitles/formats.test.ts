@@ -7,6 +7,14 @@ import { englishOf, file, json3, linesOf, srt } from './files';
 const ass = (...events: string[]) =>
   ['[Script Info]', '[Events]', 'Format: Layer, Start, End, Style, Name, Effect, Text', ...events].join('\n');
 
+test.each([
+  ['a no-break space in a tag', 'WEBVTT\n\n00:01.000 --> 00:02.000\n<v\u00A0Ann>We kept walking.'],
+  ["a terminal's colour codes", srt([0, 900, '\x1B[32mWe kept walking.\x1B[0m'])],
+  ["Python's NaN", '{"segments": [{"start": 0, "end": 1, "text": "We kept walking.", "avg_logprob": NaN}]}'],
+])('a file with %s gives clean text', async (_fault, text) => {
+  expect(await englishOf(text)).toEqual(['We kept walking.']);
+});
+
 describe('SRT and WebVTT', () => {
   test('S1: a number straight after the text belongs to the next cue', async () => {
     const text =

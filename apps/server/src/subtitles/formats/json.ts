@@ -1,8 +1,12 @@
 import { z } from 'zod';
+import { explainIssue, plainMessages } from '../../validation';
 import type { Cue } from '../cue';
 import { SubtitleError } from '../error';
 import { json3EventsSchema, readJson3 } from './json3';
 import { readWhisper, whisperSchema } from './whisper';
+
+/** Whisper's tools are written in Python, which saves these where JSON has no number. */
+const PYTHON_NON_NUMBER = /([^\\]": ?)(?:NaN|-?Infinity)(?=\s*[,}])/g;
 
 export function isJson(text: string): boolean {
   return /^\s*(?:\{\s*["}]|\[\s*[{\]])/.test(text);
@@ -23,15 +27,14 @@ export function readJson(text: string): Cue[] {
 
 function parseJson(text: string): object {
   try {
-    return JSON.parse(text) as object;
+    return JSON.parse(text.replace(PYTHON_NON_NUMBER, '$1null')) as object;
   } catch (cause) {
     throw new SubtitleError('its JSON is damaged or cut short', { cause });
   }
 }
 
 function checked<Schema extends z.ZodType>(schema: Schema, value: unknown): z.infer<Schema> {
-  const result = schema.safeParse(value);
+  const result = schema.safeParse(value, plainMessages);
   if (result.success) return result.data;
-  const [issue] = result.error.issues;
-  throw new SubtitleError(`its JSON is wrong at "${issue?.path.join('.')}": ${issue?.message}`);
+  throw new SubtitleError(`its JSON is wrong at ${explainIssue(result.error, 'events')}`);
 }
