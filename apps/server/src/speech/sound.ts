@@ -28,6 +28,11 @@ export function levelled(samples: Float32Array): Float32Array {
   return samples.map((sample) => sample * gain);
 }
 
+/** Silent until just before `start`. */
+export function fadedInAt(samples: Float32Array, start: number): Float32Array {
+  return samples.map((sample, at) => sample * Math.min(1, Math.max(0, 1 + (at - start) / WINDOW)));
+}
+
 /** 16-bit mono. */
 export function toWav(samples: Float32Array): Buffer {
   const pcm = Buffer.from(Int16Array.from(samples, (sample) => Math.round(sample * 0x7fff)).buffer);

@@ -1,6 +1,6 @@
 import { transcribeEnglish, type Transcription } from './englishPhonemes';
 import type { SpeechModel } from './kokoro';
-import { audibleRange, levelled, toMs, toSamples } from './sound';
+import { audibleRange, fadedInAt, levelled, toMs, toSamples } from './sound';
 import { voiceLanguage } from './voices';
 
 /** The model's sound runs ahead of its own duration tensor by this much, as a forced aligner measures it. */
@@ -11,6 +11,8 @@ export interface SpeechRequest {
   text: string;
   voice: string;
   speed: number;
+  /** Drops the closing full stop, and whatever sounds before the first phoneme. */
+  bare?: boolean;
 }
 
 export type TimeRange = [startMs: number, endMs: number];
@@ -24,9 +26,11 @@ export interface Utterance {
 export type Speak = (request: SpeechRequest) => Promise<Utterance>;
 
 export async function speak(model: SpeechModel, request: SpeechRequest): Promise<Utterance> {
-  const { phonemes, spans } = await transcribe(request);
+  const { phonemes: written, spans } = await transcribe(request);
+  const phonemes = request.bare ? written.replace(/\.$/, '') : written;
   if (!phonemes) throw new Error(`There is nothing to speak in "${request.text}"`);
-  const { samples, boundaries } = await model(phonemes, request.voice, request.speed);
+  const { samples: rendered, boundaries } = await model(phonemes, request.voice, request.speed);
+  const samples = request.bare ? fadedInAt(rendered, boundaries[0]! - toSamples(SOUND_LEAD_MS)) : rendered;
   const [soundStart, soundEnd] = audibleRange(samples);
   if (soundStart >= soundEnd) throw new Error(`The voice gave only silence for "${request.text}"`);
   const cutStart = Math.max(0, soundStart - toSamples(MARGIN_MS));

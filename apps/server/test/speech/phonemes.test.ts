@@ -1,6 +1,7 @@
 import { tokenize } from '@english-podcast/core/text/tokens';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { speakClip } from '../../src/speech/clip';
 import { transcribeEnglish } from '../../src/speech/englishPhonemes';
 import { transcribeMandarin } from '../../src/speech/mandarinPhonemes';
 import { readHanzi } from '../../src/speech/mandarinReadings';
@@ -99,4 +100,17 @@ test("word times follow the model's durations and the line's place in the track"
   expect(lines.map(({ startMs }) => startMs)).toEqual([1000, 4000]);
   expect(lines[1].words.map(([start, end]) => end - start)).toEqual([250, 700]);
   expect(lines[1].words[0][0] - lines[0].words[0][0]).toBe(3000);
+});
+
+test('a lone British word is spoken with no full stop, and without the sound before its first phoneme', async () => {
+  const spoken = [];
+  async function model(phonemes: string) {
+    spoken.push(phonemes);
+    return { samples: tone(1), boundaries: Array.from({ length: 10 }, (_, index) => 12_000 + index * 1200) };
+  }
+  const british = await speakClip((request) => speak(model, request), 'tip', 'bf_emma');
+  const american = await speakClip((request) => speak(model, request), 'tip', 'af_heart');
+
+  expect(spoken).toEqual(['tˈɪp', 'tˈɪp.']);
+  expect((american.length - british.length) / 24).toBeGreaterThan(350);
 });
