@@ -7,6 +7,8 @@ const PLURAL_ONLY = /用复数/;
 const POS_FITS = 2;
 const PATTERN_FITS = 2.4;
 const TOPIC_FITS = 1;
+/** Only a verb takes -ed or -ing, whatever the translation holds. */
+const NOT_A_VERB = -3;
 const PLURAL_FITS = 0.25;
 /** A whole Chinese word in the translation outweighs the tagger; one character only breaks a tie. */
 const WORD_TRANSLATED = 2.5;
@@ -32,6 +34,8 @@ function translationEvidence(sense: Sense, textZh: string): number {
 }
 
 function grammarEvidence({ pos, zh }: Sense, reading: Reading): number {
+  const isVerbForm = reading.wordClass === 'past' || reading.wordClass === 'ing';
+  if (isVerbForm && pos !== 'v.') return NOT_A_VERB;
   const fit = pos === reading.pos ? POS_FITS : 0;
   if (!PLURAL_ONLY.test(zh)) return fit;
   return reading.wordClass === 'plural' ? fit + PLURAL_FITS : fit - POS_FITS;

@@ -36,6 +36,10 @@ test.each([
   ['Voting is a human right.', 'right', '权利'],
   ['It takes about ten minutes.', 'about', '大约'],
   ['The animation is smooth.', 'animation', '动画'],
+  ['They were seated nearby.', 'seated', '就座'],
+  ['I am happy with it.', 'happy', '满意'],
+  ['They are lying in the sun.', 'lying', '躺'],
+  ['The answer lies in the soil.', 'lies', '在于'],
   ['Be pragmatic.', 'pragmatic', '务实'],
 ])('in %j, %j is shown as %j', (line, text, meaning) => {
   const { lemma, sense = 0 } = tokenOf(line, text);
@@ -71,6 +75,11 @@ test.each([
   'We get over 14 million visits.',
 ])('%j is literal and offers no phrase', (line) => {
   expect(annotate(line).filter(({ phrase }) => phrase)).toEqual([]);
+});
+
+test('a form that only a verb takes keeps a verb’s sense against the translation', () => {
+  const { sense = 0 } = tokenOf('The code was scratched.', 'scratched', '码上有划痕。');
+  expect(entryOf('scratch').senses[sense].pos).toBe('v.');
 });
 
 test('rare initials get no guessed meaning, and well-known ones keep theirs', () => {

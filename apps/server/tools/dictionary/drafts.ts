@@ -81,9 +81,10 @@ function rankOf({ americanRank, britishRank }: EcdictRow, key: string): number {
 }
 
 /** ECDICT expands rare initials by whichever field it met them in: "GPT" is a terminal there. */
-function isGuessedAbbreviation(row: EcdictRow, key: string, senses: Sense[]): boolean {
+function isGuessedAbbreviation(row: EcdictRow, key: string, senses: Sense[], isSpecialist: boolean): boolean {
   const isAbbreviation = /^[A-Z]{2,5}$/.test(row.word) || senses.every(({ pos }) => pos === 'abbr.');
-  const isKnown = row.isCommon || row.tags.length > 0 || (SPOKEN.get(key)?.count ?? 0) >= KNOWN_INITIALS_USES;
+  const isOftenSaid = !isSpecialist && (SPOKEN.get(key)?.count ?? 0) >= KNOWN_INITIALS_USES;
+  const isKnown = row.isCommon || row.tags.length > 0 || isOftenSaid;
   return isAbbreviation && !isKnown && row.americanRank === 0;
 }
 
@@ -105,7 +106,7 @@ function draftOf(row: EcdictRow, key: string): Draft | undefined {
   )
     return undefined;
   if (/^[b-hj-z]$/.test(key)) return letterDraft(row, key);
-  if (isGuessedAbbreviation(row, key, senses)) return undefined;
+  if (isGuessedAbbreviation(row, key, senses, isSpecialist)) return undefined;
   const naming = namingOf(row, key, senses);
   return {
     ...emptyDraft(key),

@@ -17,7 +17,7 @@ const SCHOOL_PHRASES = new Set(
    go back,get back,get out,well done,look at,look like,feel like,sound like,take care,take part,next to,such as,number one,real life,fast food,
    hot dog,computer game,black and white,in front of,one by one,step by step,again and again,at the same time,in the middle of,as a result,on the way,
    by hand,by oneself,at last,all over,and so on,first of all,for free,from now on,once again,depend on,hear of,take a picture,stand up,spare time,
-   sit down,on top of,get into,go with,manage to,happen to,in charge of`.split(/,\s*/),
+   sit down,on top of,get into,go with,manage to,happen to,in charge of,along with,excuse me`.split(/,\s*/),
 );
 
 /** ECDICT also lists free word groups and misprints such as "man date", so only its common phrases are sought. */
