@@ -1,3 +1,4 @@
+import { DIGEST_MODULUS } from '@english-podcast/core/activity/reconcile';
 import { preferenceOf, recordKey } from '@english-podcast/core/activity/records';
 import type { ActivityRecord, Preferences } from '@english-podcast/core/wire/activity';
 import { and, eq, sql } from 'drizzle-orm';
@@ -13,6 +14,16 @@ export function readRecords(db: Database, userId: string, key?: string): Promise
     .select({ key: activityRecords.key, value: activityRecords.value, stamp: activityRecords.stamp })
     .from(activityRecords)
     .where(and(eq(activityRecords.userId, userId), key ? eq(activityRecords.key, key) : undefined));
+}
+
+/** Core's `digestOf`, worked out by the database, since most syncs find nothing new. */
+export async function readDigest(db: Database, userId: string): Promise<string | undefined> {
+  const sum = sql`coalesce(sum(${activityRecords.stamp}), 0) % ${DIGEST_MODULUS}::bigint`;
+  const [row] = await db
+    .select({ digest: sql<string>`count(*) || '-' || (${sum})` })
+    .from(activityRecords)
+    .where(eq(activityRecords.userId, userId));
+  return row?.digest;
 }
 
 export async function readPreference<Name extends keyof Preferences>(

@@ -1,4 +1,3 @@
-import { digestOf } from '@english-podcast/core/activity/reconcile';
 import { recordKey } from '@english-podcast/core/activity/records';
 import {
   activitySyncReplySchema,
@@ -7,7 +6,7 @@ import {
   progressSchema,
 } from '@english-podcast/core/wire/activity';
 import type { Subject } from '../subject';
-import { readRecords, writeRecords } from './records';
+import { readDigest, readRecords, writeRecords } from './records';
 
 export const activity: Subject = {
   routes(app, context) {
@@ -23,8 +22,8 @@ export const activity: Subject = {
       },
       async ({ learner, body }) => {
         await writeRecords(context, learner.id, body.changes);
-        const records = await readRecords(context.db, learner.id);
-        return digestOf(records) === body.digest ? {} : { records };
+        if ((await readDigest(context.db, learner.id)) === body.digest) return {};
+        return { records: await readRecords(context.db, learner.id) };
       },
     );
 

@@ -69,3 +69,12 @@ test("no record is stored that would break the account's later syncs or its stre
   await learner.put('/progress', { ...progress(1000, 0), updatedAt: '1969-01-01T00:00:00Z' });
   expect((await sync(learner, [])).body.records).toMatchObject([{ key: 'progress:talk', stamp: 0 }]);
 });
+
+test('the database and the device agree on the digest of stamps whose sum wraps around', async () => {
+  const records = Array.from({ length: 1000 }, (_, index) => ({
+    key: `later:video${index}`,
+    value: true,
+    stamp: Date.now() - 1000 - index,
+  }));
+  expect((await sync(await server.signIn(), records)).body).toEqual({});
+});

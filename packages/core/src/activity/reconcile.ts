@@ -1,7 +1,7 @@
 import type { ActivityRecord } from '../wire/activity';
 import type { ActivityRecords } from './records';
 
-const DIGEST_MODULUS = 2 ** 48;
+export const DIGEST_MODULUS = 2 ** 48;
 
 /** Every edit changes a stamp, so two sides with one digest have nothing to tell each other. */
 export function digestOf(records: readonly Pick<ActivityRecord, 'stamp'>[]): string {
