@@ -141,3 +141,16 @@ test('a 401 for an old token leaves alone a session that another tab has stored 
   expect(screen.getByLabelText('Email')).toBeOnTheScreen();
   expect(phone.keychain.get('session-token')).toBe(SECOND.token);
 });
+
+test('an exported copy of the book goes with the account', async () => {
+  await launchAs();
+  await require('../src/services/files').shareFile({
+    name: 'words.csv',
+    mimeType: 'text/csv',
+    text: 'thrive',
+  });
+  const folder = require('../src/services/fileCopies').exportFolder();
+  expect(folder.list()).toHaveLength(1);
+  await deleteAccount();
+  expect(folder.exists).toBe(false);
+});

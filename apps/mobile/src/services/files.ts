@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { exportFolder } from './fileCopies';
 
 export interface PickedFile {
   name: string;
@@ -25,8 +26,8 @@ export async function pickFile(): Promise<PickedFile | undefined> {
 }
 
 export async function shareFile({ name, mimeType, text }: TextFile): Promise<void> {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+  const file = new File(exportFolder(), name);
+  file.create({ intermediates: true, overwrite: true });
   file.write(text);
   await shareAsync(file.uri, { mimeType });
 }

@@ -2,6 +2,7 @@ import type { Entitlement } from '@english-podcast/core/wire/billing';
 import { eraseResponseCache } from '../lib/responseCache';
 import { eraseUserStorage } from '../lib/storage';
 import { eraseDownloads } from '../services/downloads';
+import { eraseFileCopies } from '../services/fileCopies';
 import { closeAchievements, openAchievements } from './achievements';
 import { closeActivity, openActivity } from './activity';
 import { closeEntitlement, openEntitlement } from './entitlement';
@@ -33,5 +34,10 @@ export function closeUserData(): void {
 }
 
 export async function eraseUserData(userId: string): Promise<void> {
-  await Promise.all([eraseUserStorage(userId), eraseResponseCache(userId), eraseDownloads(userId)]);
+  await Promise.all([
+    eraseUserStorage(userId),
+    eraseResponseCache(userId),
+    eraseDownloads(userId),
+    eraseFileCopies(),
+  ]);
 }

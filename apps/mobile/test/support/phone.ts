@@ -8,7 +8,7 @@ function newPhone() {
     failsToRead: false,
     failsToWrite: false,
     /** Called with the keys of each read, which waits for it and fails with it. */
-    beforeRead: (_keys: string[]): unknown => undefined,
+    beforeRead: undefined,
     notifications: {
       status: 'unasked',
       answer: 'allowed',

@@ -17,7 +17,7 @@ const STAND_INS = {
   '@react-native-async-storage/async-storage': () => ({
     getAllKeys: reading(() => [...phone.storage.keys()]),
     multiGet: reading(async (keys) => {
-      await phone.beforeRead(keys);
+      await phone.beforeRead?.(keys);
       return keys.map((key) => [key, phone.storage.get(key) ?? null]);
     }),
     async multiSet(pairs) {
@@ -77,6 +77,7 @@ const STAND_INS = {
     measureItemLayout: sized(100),
   }),
   'expo-video': videoStandIn,
+  'expo-sharing': () => ({ shareAsync: async () => {} }),
   'expo-speech': () => ({ speak: (_text, { onDone }) => onDone(), stop: async () => {} }),
   '@expo/vector-icons/Ionicons': () =>
     Object.assign((props) => require('react').createElement('Ionicons', props), { loadFont: async () => {} }),
