@@ -1,10 +1,10 @@
-import { readdir, readFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { CATEGORY_IDS } from '@english-podcast/core/catalog/categories';
-import { parse } from 'yaml';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { packagePath } from '../paths';
+import { readStarterYaml } from '../publishing/starterYaml';
 import { sha256 } from '../secrets';
 import { publishVideo } from './publish';
 
@@ -26,16 +26,6 @@ const timingsSchema = z.object({
   durationMs: z.number(),
   lines: z.array(z.object({ startMs: z.int(), endMs: z.int(), words: z.array(z.tuple([z.int(), z.int()])) })),
 });
-
-async function readScripts(): Promise<Script[]> {
-  const folders = (await readdir(TALKS_FOLDER, { withFileTypes: true })).filter((entry) =>
-    entry.isDirectory(),
-  );
-  const texts = await Promise.all(
-    folders.map(({ name }) => readFile(join(TALKS_FOLDER, name, 'script.yaml'), 'utf8')),
-  );
-  return texts.map((text) => scriptSchema.parse(parse(text)));
-}
 
 /** The slowest talk of each category in turn, then the next of each. */
 function inOrderOfShowing(scripts: Script[]): Script[] {
@@ -90,7 +80,8 @@ async function publishTalk({ db, media }: Context, script: Script, curatedAt: Da
 
 export async function loadStarterTalks(context: Context): Promise<void> {
   const loadedAt = context.now().getTime();
-  for (const [place, script] of inOrderOfShowing(await readScripts()).entries()) {
+  const scripts = (await readStarterYaml(TALKS_FOLDER, scriptSchema)).map(({ content }) => content);
+  for (const [place, script] of inOrderOfShowing(scripts).entries()) {
     await publishTalk(context, script, new Date(loadedAt - place));
   }
 }

@@ -40,14 +40,12 @@ export async function writeTrack(db: Database, video: VideoRow, lines: SubtitleL
     keyWords: pickKeyWords(lines, { contentId: videoId, contentType: 'video' }, KEY_WORDS_KEPT),
   });
   await db.insert(videoProfiles).values({ videoId, profile: packProfile(lines) });
-  await db
-    .insert(videoTerms)
-    .values({
-      videoId,
-      pickedAt: video.curatedAt,
-      inTitle: titleTerms(video),
-      inTranscript: transcriptTerms(lines),
-    });
+  await db.insert(videoTerms).values({
+    videoId,
+    pickedAt: video.curatedAt,
+    inTitle: titleTerms(video),
+    inTranscript: transcriptTerms(lines),
+  });
 }
 
 type StoredLine = Pick<SubtitleLine, 'index' | 'startMs' | 'endMs' | 'textEn' | 'textZh' | 'zhByMachine'>;

@@ -6,7 +6,7 @@ import { runTool, ToolFailure } from './tool';
 
 const inputOnly = (formats: string) => ['-protocol_whitelist', 'file', '-format_whitelist', formats];
 /** A playlist posing as a video could otherwise make ffmpeg read other files or addresses. */
-export const MEDIA_INPUT_ONLY = inputOnly('mov,matroska,avi,flv,mpegts,mpeg,asf,ogg,mp3,aac,wav,flac');
+export const MEDIA_INPUT_ONLY = inputOnly('mov,matroska,avi,flv,mpegts,mpeg,asf,ogg,mp3,aac,wav,aiff,flac');
 const PICTURE_INPUT_ONLY = inputOnly('image2,jpeg_pipe,png_pipe,webp_pipe');
 
 const MAX_COPIED_HEIGHT = 720;
@@ -129,6 +129,6 @@ export class Ffmpeg {
       silenceSeconds: this.settings.TOOL_TIMEOUT_SECONDS,
       signal: this.signal,
       onLine,
-    });
+    }).then(String);
   }
 }

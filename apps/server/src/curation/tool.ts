@@ -6,6 +6,7 @@ import { SupplyError } from './errors';
 interface ToolOptions {
   silenceSeconds: number;
   signal?: AbortSignal;
+  input?: Uint8Array;
   /** Takes the output line by line, instead of its being returned. */
   onLine?(line: string): void;
 }
@@ -13,19 +14,22 @@ interface ToolOptions {
 /** The program ran, and gave up. Its message is the program's last complaint. */
 export class ToolFailure extends SupplyError {}
 
-const MAX_OUTPUT_LENGTH = 64 * 1024 * 1024;
+const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
 const KEPT_COMPLAINT_LENGTH = 8000;
 const DISK_FULL = /No space left on device|Disk quota exceeded/i;
 
 /** Runs yt-dlp, ffmpeg or ffprobe with no shell. When it hangs, it is killed with all that it started. */
-export function runTool(program: string, args: string[], options: ToolOptions): Promise<string> {
-  const { silenceSeconds, signal, onLine } = options;
+export function runTool(program: string, args: string[], options: ToolOptions): Promise<Buffer> {
+  const { silenceSeconds, signal, input, onLine } = options;
   const name = basename(program);
   return new Promise((resolve, reject) => {
     signal?.throwIfAborted();
     const hasGroups = process.platform !== 'win32';
-    const child = spawn(program, args, { stdio: ['ignore', 'pipe', 'pipe'], detached: hasGroups });
-    let output = '';
+    const child = spawn(program, args, { detached: hasGroups });
+    // A program that stops reading has failed, and its exit says why.
+    child.stdin.on('error', () => undefined).end(input);
+    const output: Buffer[] = [];
+    let outputBytes = 0;
     let complaints = '';
     let stopReason: unknown;
 
@@ -42,10 +46,12 @@ export function runTool(program: string, args: string[], options: ToolOptions): 
     const abort = () => kill(signal?.reason);
     signal?.addEventListener('abort', abort);
 
-    child.stdout.setEncoding('utf8').on('data', (chunk: string) => {
+    child.stdout.on('data', (chunk: Buffer) => {
       watchdog.refresh();
-      if (!onLine) output += chunk;
-      if (output.length > MAX_OUTPUT_LENGTH) kill(new SupplyError(`${name} printed far more than expected`));
+      if (onLine) return;
+      output.push(chunk);
+      outputBytes += chunk.length;
+      if (outputBytes > MAX_OUTPUT_BYTES) kill(new SupplyError(`${name} printed far more than expected`));
     });
     if (onLine) createInterface(child.stdout).on('line', onLine);
     child.stderr.setEncoding('utf8').on('data', (chunk: string) => {
@@ -60,7 +66,7 @@ export function runTool(program: string, args: string[], options: ToolOptions): 
       clearTimeout(watchdog);
       signal?.removeEventListener('abort', abort);
       if (stopReason) reject(stopReason);
-      else if (exitCode === 0) resolve(output);
+      else if (exitCode === 0) resolve(Buffer.concat(output));
       else if (DISK_FULL.test(complaints)) reject(new SupplyError("The server's disk is full"));
       else reject(new ToolFailure(lastComplaint(complaints) ?? `${name} failed`));
     });

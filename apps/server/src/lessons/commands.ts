@@ -4,11 +4,13 @@ import { wordKey } from '@english-podcast/core/text/tokens';
 import type { Lesson, LessonDraft } from '@english-podcast/core/wire/lessons';
 import type { Command } from 'commander';
 import { callEditorApi, editorCommand } from '../cli/editorApi';
+import { print } from '../cli/terminal';
+import { cannotRead } from '../fileFault';
 import { buildForm, readDocument } from '../publishing/editorFiles';
 import { parseOrExplain } from '../validation';
 
 async function findRecordings(folder: string, { words }: LessonDraft): Promise<Record<string, string>> {
-  const names = await readdir(folder);
+  const names = await readdir(folder).catch(cannotRead(folder));
   const fileName = (text: string) => wordKey(text).replace(/[\s_-]+/g, ' ');
   return Object.fromEntries(
     words.map(({ word }, index) => {
@@ -32,7 +34,7 @@ export function addLessonCommands(program: Command): void {
         const recordings = options.recordings ? await findRecordings(options.recordings, draft) : {};
         const form = await buildForm(draft, { illustration: options.illustration, ...recordings });
         const { id, voice } = await callEditorApi<Lesson>(command, 'POST', '/editor/lessons', form);
-        console.log(
+        print(
           `Published lesson ${id}, in a ${voice.synthetic ? 'synthetic' : 'recorded'} ${voice.accent} voice.`,
         );
       },

@@ -1,7 +1,8 @@
 import type { Lesson, LessonDraft } from '@english-podcast/core/wire/lessons';
 import type { Context } from '../context';
+import { invalidField } from '../http/errors';
 import { importRecording } from '../publishing/recordings';
-import { invalidField, type Submission } from '../publishing/submission';
+import type { Submission } from '../publishing/submission';
 import { recordClip } from '../speech/clip';
 import { studioOf, type Studio } from '../speech/studio';
 import { nearestAccent, WORD_VOICES } from '../speech/voices';

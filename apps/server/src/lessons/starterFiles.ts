@@ -1,17 +1,11 @@
-import { readdir, readFile } from 'node:fs/promises';
 import { lessonDraftSchema, type LessonDraft } from '@english-podcast/core/wire/lessons';
 import { packagePath } from '../paths';
+import { readStarterYaml } from '../publishing/starterYaml';
 import { lessonId } from './library';
 
 export async function readStarterLessons(): Promise<LessonDraft[]> {
-  const { parse } = await import('yaml');
-  const folders = await readdir(packagePath('content/lessons'), { withFileTypes: true });
-  const texts = await Promise.all(
-    folders
-      .filter((folder) => folder.isDirectory())
-      .map(({ name }) => readFile(packagePath(`content/lessons/${name}/lesson.yaml`), 'utf8')),
-  );
-  return texts.map((text) => lessonDraftSchema.parse(parse(text)));
+  const files = await readStarterYaml(packagePath('content/lessons'), lessonDraftSchema);
+  return files.map(({ content }) => content);
 }
 
 export const illustrationFile = (lesson: LessonDraft) =>

@@ -2,14 +2,17 @@ import { readFile } from 'node:fs/promises';
 import { listSchema } from '@english-podcast/core/wire/common';
 import { countrySchema, lessonDraftSchema, lessonSchema } from '@english-podcast/core/wire/lessons';
 import { z } from 'zod';
+import { cachedList } from '../publishing/cachedList';
 import { readSubmission } from '../publishing/submission';
 import type { Subject } from '../subject';
 import { listLessons, saveLesson } from './library';
 import { lessonFileFields, publishLesson } from './publish';
 import { illustrationFile, readStarterLessons, wordAudioFile } from './starterFiles';
+import { lessonRows } from './tables';
 
 export const lessons: Subject = {
   routes(app, context) {
+    const sendList = cachedList(context.db, lessonRows, lessonSchema);
     app.get(
       '/lessons',
       {
@@ -20,7 +23,8 @@ export const lessons: Subject = {
           response: { 200: listSchema(lessonSchema) },
         },
       },
-      async ({ query }) => ({ items: await listLessons(context, query.country), nextCursor: null }),
+      ({ query: { country } }, reply) =>
+        sendList(reply, country ?? 'all', () => listLessons(context, country)),
     );
 
     app.post(

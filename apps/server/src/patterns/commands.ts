@@ -1,6 +1,7 @@
 import type { Pattern } from '@english-podcast/core/wire/patterns';
 import type { Command } from 'commander';
 import { callEditorApi, editorCommand } from '../cli/editorApi';
+import { print } from '../cli/terminal';
 import { buildForm, readDocument } from '../publishing/editorFiles';
 import { parseOrExplain } from '../validation';
 
@@ -24,7 +25,7 @@ export function addPatternCommands(program: Command): void {
       for (const draft of drafts) {
         const form = await buildForm(draft, { audio });
         const { number, phrase } = await callEditorApi<Pattern>(command, 'POST', '/editor/patterns', form);
-        console.log(`Published pattern ${number}: ${phrase}`);
+        print(`Published pattern ${number}: ${phrase}`);
       }
     });
 }

@@ -1,7 +1,8 @@
 import type { Pattern, PatternDraft } from '@english-podcast/core/wire/patterns';
 import type { Context } from '../context';
+import { invalidField } from '../http/errors';
 import { importRecording } from '../publishing/recordings';
-import { invalidField, type Submission } from '../publishing/submission';
+import type { Submission } from '../publishing/submission';
 import { recordClip } from '../speech/clip';
 import { studioOf } from '../speech/studio';
 import { WORD_VOICES } from '../speech/voices';

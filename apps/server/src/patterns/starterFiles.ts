@@ -1,14 +1,10 @@
-import { readdir, readFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import { patternDraftSchema, type PatternDraft } from '@english-podcast/core/wire/patterns';
 import { packagePath } from '../paths';
+import { readStarterYaml } from '../publishing/starterYaml';
 
 export async function readStarterPatterns(): Promise<PatternDraft[]> {
-  const { parse } = await import('yaml');
-  const folder = packagePath('content/patterns');
-  const names = (await readdir(folder)).filter((name) => name.endsWith('.yaml')).sort();
-  const texts = await Promise.all(names.map((name) => readFile(join(folder, name), 'utf8')));
-  return texts.flatMap((text) => patternDraftSchema.array().parse(parse(text)));
+  const files = await readStarterYaml(packagePath('content/patterns'), patternDraftSchema.array());
+  return files.flatMap(({ content }) => content);
 }
 
 export const patternAudioFile = (number: number) => packagePath(`content/patterns/audio/${number}.mp3`);

@@ -1,21 +1,25 @@
 import { readFile } from 'node:fs/promises';
 import { listSchema } from '@english-podcast/core/wire/common';
 import { patternDraftSchema, patternSchema } from '@english-podcast/core/wire/patterns';
+import { cachedList } from '../publishing/cachedList';
+import { latestDateOnEarth } from '../publishing/dates';
 import { readSubmission } from '../publishing/submission';
 import type { Subject } from '../subject';
 import { releasedPatterns, savePatterns } from './library';
 import { publishPattern } from './publish';
 import { patternAudioFile, readStarterPatterns } from './starterFiles';
+import { patternRows } from './tables';
 
 export const patterns: Subject = {
   routes(app, context) {
+    const sendList = cachedList(context.db, patternRows, patternSchema);
     app.get(
       '/patterns',
       {
         config: { access: 'learner' },
         schema: { summary: 'Every released sentence pattern', response: { 200: listSchema(patternSchema) } },
       },
-      async () => ({ items: await releasedPatterns(context), nextCursor: null }),
+      (_request, reply) => sendList(reply, latestDateOnEarth(context), () => releasedPatterns(context)),
     );
 
     app.post(

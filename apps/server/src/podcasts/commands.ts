@@ -1,6 +1,7 @@
 import type { PodcastEpisode } from '@english-podcast/core/wire/podcasts';
 import type { Command } from 'commander';
 import { callEditorApi, editorCommand } from '../cli/editorApi';
+import { print } from '../cli/terminal';
 import { buildForm, readDocument } from '../publishing/editorFiles';
 
 interface Options {
@@ -17,7 +18,8 @@ export function addPodcastCommands(program: Command): void {
     .option('--audio-zh <file>', 'a recording of the Chinese dialogue')
     .action(async (file: string, { date, audioEn, audioZh }: Options, command: Command) => {
       const form = await buildForm({ ...((await readDocument(file)) as object), date }, { audioEn, audioZh });
+      if (!audioEn && !audioZh) print('The server speaks the script now, which takes a few minutes.');
       const { title } = await callEditorApi<PodcastEpisode>(command, 'POST', '/editor/podcasts', form);
-      console.log(`Published "${title}" for ${date}.`);
+      print(`Published "${title}" for ${date}.`);
     });
 }

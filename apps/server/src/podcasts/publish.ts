@@ -1,8 +1,9 @@
 import type { PodcastDraft } from '@english-podcast/core/wire/podcasts';
 import type { Context } from '../context';
+import { invalidField } from '../http/errors';
 import { patternPhrases } from '../patterns/library';
 import { importRecording } from '../publishing/recordings';
-import { invalidField, type Submission } from '../publishing/submission';
+import type { Submission } from '../publishing/submission';
 import { mp3DurationMs } from '../speech/mp3';
 import { studioOf } from '../speech/studio';
 import { replaceEpisode } from './library';

@@ -1,7 +1,7 @@
-import { readdir, readFile } from 'node:fs/promises';
-import { basename, join } from 'node:path';
+import { basename } from 'node:path';
 import { podcastScriptSchema, type PodcastScript } from '@english-podcast/core/wire/podcasts';
 import { packagePath } from '../paths';
+import { readStarterYaml } from '../publishing/starterYaml';
 import type { Language } from './recording';
 
 /** The first scripts ship with their audio. The daily job speaks the others. */
@@ -12,15 +12,8 @@ export interface StarterScript extends PodcastScript {
 }
 
 export async function readStarterScripts(): Promise<StarterScript[]> {
-  const { parse } = await import('yaml');
-  const folder = packagePath('content/podcasts/scripts');
-  const files = (await readdir(folder)).filter((file) => file.endsWith('.yaml')).sort();
-  return Promise.all(
-    files.map(async (file) => ({
-      ...podcastScriptSchema.parse(parse(await readFile(join(folder, file), 'utf8'))),
-      name: basename(file, '.yaml'),
-    })),
-  );
+  const files = await readStarterYaml(packagePath('content/podcasts/scripts'), podcastScriptSchema);
+  return files.map(({ name, content }) => ({ ...content, name: basename(name, '.yaml') }));
 }
 
 export const passAudioFile = (name: string, language: Language) =>

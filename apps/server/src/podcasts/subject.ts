@@ -13,6 +13,9 @@ import { AUDIO_FIELDS, publishEpisode } from './publish';
 import { loadStarterEpisodes } from './starter';
 import type { EpisodeRow } from './tables';
 
+/** Ten minutes of WAV in CD quality take 101 MB. A third file is read so that it can be refused by name. */
+const UPLOAD_LIMITS = { files: 3, megabytes: 120 };
+
 export const podcasts: Subject = {
   routes(app, context) {
     const response = { 200: podcastEpisodeSchema };
@@ -57,8 +60,11 @@ export const podcasts: Subject = {
         },
       },
       async (request) => {
-        const submission = await readSubmission(request, podcastDraftSchema, () =>
-          Object.values(AUDIO_FIELDS),
+        const submission = await readSubmission(
+          request,
+          podcastDraftSchema,
+          () => Object.values(AUDIO_FIELDS),
+          UPLOAD_LIMITS,
         );
         return presentEpisode(context, await publishEpisode(context, submission), 'pro');
       },

@@ -4,9 +4,7 @@ import type { z } from 'zod';
 import { invalidField } from '../http/errors';
 import { parseInput, readForm } from '../http/forms';
 
-export { invalidField };
-
-const FILE_RULES = { most: 24, maxBytes: () => 20 * 1024 ** 2, store: buffer };
+const USUAL_LIMITS = { files: 24, megabytes: 20 };
 
 export interface Submission<Content> {
   content: Content;
@@ -19,9 +17,10 @@ export async function readSubmission<Schema extends z.ZodType>(
   request: FastifyRequest,
   schema: Schema,
   fileFields: (content: z.output<Schema>) => string[],
+  limits = USUAL_LIMITS,
 ): Promise<Submission<z.output<Schema>>> {
   const { content, files } = request.isMultipart()
-    ? await readContentForm(request)
+    ? await readContentForm(request, limits)
     : { content: request.body, files: new Map<string, Buffer>() };
   const parsed = parseInput(schema, content, 'content');
   const expected = fileFields(parsed);
@@ -31,11 +30,18 @@ export async function readSubmission<Schema extends z.ZodType>(
   return { content: parsed, files };
 }
 
-async function readContentForm(request: FastifyRequest): Promise<Submission<unknown>> {
+async function readContentForm(
+  request: FastifyRequest,
+  limits: typeof USUAL_LIMITS,
+): Promise<Submission<unknown>> {
   const {
     fields: { content },
     files,
-  } = await readForm(request, FILE_RULES);
+  } = await readForm(request, {
+    most: limits.files,
+    maxBytes: () => limits.megabytes * 1024 ** 2,
+    store: buffer,
+  });
   try {
     return { content: typeof content === 'string' ? JSON.parse(content) : content, files };
   } catch {

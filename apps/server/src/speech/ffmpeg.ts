@@ -1,24 +1,14 @@
-import { execa, ExecaError } from 'execa';
+import { runTool, ToolFailure } from '../curation/tool';
 import { ApiError } from '../http/errors';
 
-const TIMEOUT_MS = 120_000;
+const SILENCE_SECONDS = 120;
 
-/** Resolves to what ffmpeg wrote on its standard output. */
-export async function runFfmpeg(program: string, args: string[], input?: Uint8Array): Promise<Buffer> {
-  try {
-    const { stdout } = await execa(program, ['-v', 'error', ...args], {
-      input: input ?? '',
-      encoding: 'buffer',
-      stripFinalNewline: false,
-      timeout: TIMEOUT_MS,
-    });
-    return Buffer.from(stdout);
-  } catch (error) {
-    if (!(error instanceof ExecaError) || error.code !== 'ENOENT') throw error;
-    throw new ApiError(
-      503,
-      'ffmpeg_missing',
-      'The server needs ffmpeg to make audio, and cannot find it: set FFMPEG_PATH.',
-    );
-  }
+/** Resolves to what ffmpeg wrote on its standard output. A `ToolFailure` means that it refused the input. */
+export function runFfmpeg(program: string, args: string[], input?: Uint8Array): Promise<Buffer> {
+  return runTool(program, ['-v', 'error', ...args], { silenceSeconds: SILENCE_SECONDS, input }).catch(
+    (error: Error) => {
+      if (error instanceof ToolFailure) throw error;
+      throw new ApiError(503, 'ffmpeg_unavailable', `The server cannot make audio: ${error.message}.`);
+    },
+  );
 }

@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
-import { readModelFile, type ModelSource } from './modelFiles';
+import type { ModelSource } from '../models/serveModel';
+import { readModelFile } from './modelFiles';
 
 const DURATIONS = '/encoder/Gather_output_0';
 const SAMPLES_PER_FRAME = 600;

@@ -2,14 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import type { ModelSource } from '../models/serveModel';
 
 const REPOSITORY = 'onnx-community/Kokoro-82M-v1.0-ONNX';
-
-export interface ModelSource {
-  /** Holds a folder for each model, named as on the hub. Missing files are downloaded into it. */
-  modelsDir: string;
-  hubUrl: string;
-}
 
 export async function readModelFile(source: ModelSource, name: string): Promise<Buffer> {
   const path = join(source.modelsDir, REPOSITORY, name);

@@ -8,8 +8,11 @@ const MAX_PEAK = 0.9;
 export const toMs = (samples: number) => Math.round(samples / SAMPLES_PER_MS);
 export const toSamples = (ms: number) => ms * SAMPLES_PER_MS;
 
+// A recording has millions of samples, so these are plain loops: a callback for each is many times slower.
 export function rms(samples: Float32Array): number {
-  return Math.sqrt(samples.reduce((sum, sample) => sum + sample * sample, 0) / samples.length);
+  let sum = 0;
+  for (let at = 0; at < samples.length; at++) sum += samples[at]! ** 2;
+  return Math.sqrt(sum / samples.length);
 }
 
 /** The stretch between leading and trailing silence. */
@@ -23,9 +26,12 @@ export function audibleRange(samples: Float32Array): [start: number, end: number
 
 /** Voices differ in level by several decibels, which is tiring in a dialogue. */
 export function levelled(samples: Float32Array): Float32Array {
-  const peak = samples.reduce((loudest, sample) => Math.max(loudest, Math.abs(sample)), 0);
+  let peak = 0;
+  for (let at = 0; at < samples.length; at++) peak = Math.max(peak, Math.abs(samples[at]!));
   const gain = Math.min(TARGET_RMS / rms(samples), MAX_PEAK / peak);
-  return samples.map((sample) => sample * gain);
+  const result = new Float32Array(samples.length);
+  for (let at = 0; at < samples.length; at++) result[at] = samples[at]! * gain;
+  return result;
 }
 
 /** Silent until just before `start`. */
@@ -35,7 +41,9 @@ export function fadedInAt(samples: Float32Array, start: number): Float32Array {
 
 /** 16-bit mono. */
 export function toWav(samples: Float32Array): Buffer {
-  const pcm = Buffer.from(Int16Array.from(samples, (sample) => Math.round(sample * 0x7fff)).buffer);
+  const rounded = new Int16Array(samples.length);
+  for (let at = 0; at < samples.length; at++) rounded[at] = Math.round(samples[at]! * 0x7fff);
+  const pcm = Buffer.from(rounded.buffer);
   const header = Buffer.alloc(44);
   header.write('RIFF');
   header.writeUInt32LE(36 + pcm.length, 4);

@@ -17,6 +17,7 @@ const publish = (draft) => server.editor.post('/editor/patterns', submission(dra
 const listed = async () => (await learner.get('/patterns')).body.items;
 
 test('publishing a number again replaces its pattern', async () => {
+  expect(await listed()).toMatchObject([first]);
   await publish({ ...first, emotion: '有点惊讶。' });
   expect(await listed()).toMatchObject([{ ...first, id: 'pattern-1', emotion: '有点惊讶。' }]);
 });

@@ -1,9 +1,8 @@
-import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { respellingsSchema } from '@english-podcast/core/wire/bilingual';
-import { parse } from 'yaml';
 import { z } from 'zod';
 import { packagePath } from '../../src/paths';
+import { readStarterYaml } from '../../src/publishing/starterYaml';
 import { respelled } from '../../src/speech/respelling';
 import type { Studio } from '../../src/speech/studio';
 import { recordTrack, type TrackLine } from '../../src/speech/track';
@@ -33,11 +32,11 @@ const talkSchema = z.object({
 type Talk = z.infer<typeof talkSchema>;
 
 export async function buildTalks(studio: Studio, only: string[]): Promise<void> {
-  const folders = await readdir(TALKS_FOLDER, { withFileTypes: true });
-  const all = folders.filter((folder) => folder.isDirectory()).map((folder) => folder.name);
-  for (const id of only.length > 0 ? only : all) {
-    const script = await readFile(join(TALKS_FOLDER, id, 'script.yaml'), 'utf8');
-    await buildTalk(studio, talkSchema.parse(parse(script)));
+  const talks = (await readStarterYaml(TALKS_FOLDER, talkSchema)).map(({ content }) => content);
+  const unknown = only.find((id) => !talks.some((talk) => talk.id === id));
+  if (unknown) throw new Error(`There is no talk named ${unknown}.`);
+  for (const talk of talks) {
+    if (only.length === 0 || only.includes(talk.id)) await buildTalk(studio, talk);
   }
 }
 

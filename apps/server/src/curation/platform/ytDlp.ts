@@ -133,7 +133,7 @@ export class Platform {
         silenceSeconds: TOOL_TIMEOUT_SECONDS,
         signal: this.signal,
         onLine,
-      }),
+      }).then(String),
     );
   }
 }
