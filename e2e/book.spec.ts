@@ -241,3 +241,18 @@ test('a finger moving up the list scrolls it', async ({ page, startAs }) => {
   await dragFinger(page, { x: 200, y: 700 }, { x: 0, y: -400 });
   await expect(bookRow(page, 'word0')).not.toBeInViewport();
 });
+
+test('under another screen, the list draws no more rows and keeps its place', async ({ page, startAs }) => {
+  await startAs({ pro: true, prepare: (account) => giveBook(account, numberedWords(150)) });
+  await openBook(page);
+  await expect(bookRow(page, 'word10')).toBeAttached();
+  await page.getByTestId('book-list').evaluate((list) => (list.scrollTop = 3550));
+  await expect(bookRow(page, 'word52')).toBeInViewport();
+
+  await button(page, /memory/i).click();
+  await expect(page.getByTestId('memory-words')).toHaveText('150');
+  await expect(bookRow(page, 'word52')).toBeHidden();
+  expect(await page.getByTestId('book-row').count()).toBeLessThan(40);
+  await button(page, 'Back').click();
+  await expect(bookRow(page, 'word52')).toBeInViewport();
+});

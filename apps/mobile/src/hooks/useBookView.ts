@@ -3,6 +3,7 @@ import {
   type BookFilter,
   type BookOrder,
   filterEntries,
+  prepareSearch,
   searchEntries,
   sortEntries,
 } from '@english-podcast/core/vocabulary/search';
@@ -17,7 +18,16 @@ export function useBookView(words: readonly VocabEntry[], now: number) {
   const sorted = useMemo(() => sortEntries(words, order), [words, order]);
   const filtered = useMemo(() => filterEntries(sorted, filter, now), [sorted, filter, now]);
   const entries = useMemo(() => searchEntries(filtered, query), [filtered, query]);
-  return { entries, query, setQuery, order, setOrder, filter, setFilter };
+  return {
+    entries,
+    prepareSearch: () => prepareSearch(words),
+    query,
+    setQuery,
+    order,
+    setOrder,
+    filter,
+    setFilter,
+  };
 }
 
 export type BookView = ReturnType<typeof useBookView>;

@@ -6,7 +6,7 @@ import {
   useInfiniteQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { fetchVideoPage, type VideoListQuery } from '../services/catalog';
 import { type ListedVideo, VIDEO_LISTS_KEY, type VideoPages } from '../services/videoCache';
 import { getPreference } from '../stores/activity';
@@ -28,7 +28,10 @@ export function useVideoList(listQuery: VideoListQuery, isInView: boolean) {
   const client = useQueryClient();
   const isSearch = listQuery.q !== undefined;
   const hitsHaveChinese = useIsPro() && isSearch;
-  const queryKey = [...VIDEO_LISTS_KEY, listQuery, hitsHaveChinese];
+  const queryKey = useMemo(
+    () => [...VIDEO_LISTS_KEY, listQuery, hitsHaveChinese],
+    [listQuery, hitsHaveChinese],
+  );
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => fetchVideoPage({ ...listQuery, cursor: pageParam }, getPreference('level')),
@@ -47,7 +50,8 @@ export function useVideoList(listQuery: VideoListQuery, isInView: boolean) {
     return pages?.flatMap((page) => page.items).filter(({ id }) => !hidden.has(id));
   }, [pages, hiddenIds]);
 
-  function refresh() {
+  const { refetch } = query;
+  const refresh = useCallback(() => {
     client.setQueryData<InfiniteData<unknown>>(
       queryKey,
       (list) =>
@@ -56,8 +60,8 @@ export function useVideoList(listQuery: VideoListQuery, isInView: boolean) {
           pageParams: list.pageParams.slice(0, PAGES_KEPT_ON_DEVICE - 1),
         },
     );
-    return query.refetch();
-  }
+    return refetch();
+  }, [client, queryKey, refetch]);
 
   return { query, videos, refresh };
 }

@@ -7,6 +7,7 @@ import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { later } from './later';
 import type { StackRoutes } from './routes';
+import { inScene, STACK_PRESENTATION } from './Scene';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -44,7 +45,11 @@ export function Navigator({ start }: { start: 'Onboarding' | 'SignIn' | 'Tabs' }
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
     <NavigationContainer theme={theme} documentTitle={{ formatter: () => t('common.appName') }}>
-      <Stack.Navigator initialRouteName={start} screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator
+        initialRouteName={start}
+        screenLayout={inScene}
+        screenOptions={{ headerShown: false, animation, presentation: STACK_PRESENTATION }}
+      >
         {start === 'Tabs' ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />

@@ -1,19 +1,16 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/ui/Icon';
 import { colors, TAB_BAR_HEIGHT, typography } from '../lib/theme';
 import { HomeScreen } from '../screens/HomeScreen';
-import { later, loadLaterScreens } from './later';
+import { later } from './later';
 import type { TabRoutes } from './routes';
-import { TabScene } from './TabScene';
+import { inScene } from './Scene';
+import { useLoadAfterHome } from './useLoadAfterHome';
 import { useReminderTap } from './useReminderTap';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
-
-/** Long enough for Home's own requests to go first. */
-const LOAD_LATER_SCREENS_AFTER_MS = 400;
 
 const TABS = [
   { name: 'Home', icon: 'home', component: HomeScreen },
@@ -26,15 +23,11 @@ export function Tabs() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   useReminderTap();
-
-  useEffect(() => {
-    const timer = setTimeout(loadLaterScreens, LOAD_LATER_SCREENS_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  useLoadAfterHome();
 
   return (
     <Tab.Navigator
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenLayout={inScene}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.primary,

@@ -6,6 +6,7 @@ import { PatternRow } from '../components/patterns/PatternRow';
 import { Screen } from '../components/ui/Screen';
 import { EmptyState, Loaded } from '../components/ui/StateView';
 import { usePatterns } from '../hooks/usePatterns';
+import { LONG_LIST } from '../lib/lists';
 import { space } from '../lib/theme';
 import { useIsPro } from '../stores/entitlement';
 
@@ -23,6 +24,7 @@ export function PatternsScreen() {
       <Loaded query={query}>
         {(patterns) => (
           <FlashList
+            {...LONG_LIST}
             data={patterns}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => (
@@ -35,7 +37,6 @@ export function PatternsScreen() {
             ListEmptyComponent={
               <EmptyState icon="chatbubbles-outline" title={t('patterns.empty')} action={refresh} />
             }
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={styles.list}
           />
         )}

@@ -60,25 +60,41 @@ function patternFor(key: string): string {
   });
 }
 
+/** An entry's fields, one to a line. Entries never change in place, so these are joined once. */
+const searchTexts = new WeakMap<VocabEntry, { spellings: string; texts: string }>();
+
+function searchTextOf(entry: VocabEntry) {
+  const known = searchTexts.get(entry);
+  if (known) return known;
+  const { word, forms, examples, gloss, note } = entry;
+  const joined = {
+    spellings: [word, ...forms, ...examples.map(({ form }) => form)].join('\n'),
+    texts: [word, gloss, note].join('\n'),
+  };
+  searchTexts.set(entry, joined);
+  return joined;
+}
+
+/** Does ahead of time the work that would otherwise slow the first search. */
+export function prepareSearch(entries: readonly VocabEntry[]): void {
+  entries.forEach(searchTextOf);
+}
+
 /** Finds by word, form, Chinese and note: exact words first, then those that start so, then the rest. */
 export function searchEntries(entries: readonly VocabEntry[], query: string): readonly VocabEntry[] {
   const pattern = patternFor(wordKey(query));
   if (pattern === '') return entries;
   const anywhere = new RegExp(pattern, 'i');
-  const atStart = new RegExp(`^${pattern}`, 'i');
-  const whole = new RegExp(`^${pattern}$`, 'i');
-  const hasForm = (entry: VocabEntry, test: RegExp) =>
-    entry.forms.some((form) => test.test(form)) || entry.examples.some(({ form }) => test.test(form));
+  const atStart = new RegExp(`^${pattern}`, 'im');
+  const whole = new RegExp(`^${pattern}$`, 'im');
 
   const exact: VocabEntry[] = [];
   const starting: VocabEntry[] = [];
   const others: VocabEntry[] = [];
   for (const entry of entries) {
-    if (atStart.test(entry.word) || hasForm(entry, atStart)) {
-      (whole.test(entry.word) || hasForm(entry, whole) ? exact : starting).push(entry);
-    } else if (anywhere.test(entry.word) || anywhere.test(entry.gloss) || anywhere.test(entry.note)) {
-      others.push(entry);
-    }
+    const { spellings, texts } = searchTextOf(entry);
+    if (atStart.test(spellings)) (whole.test(spellings) ? exact : starting).push(entry);
+    else if (anywhere.test(texts)) others.push(entry);
   }
   return [...exact, ...starting, ...others];
 }

@@ -1,20 +1,17 @@
 import type { VocabEntry } from '@english-podcast/core/vocabulary/entry';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { FIRST_ROWS, useGrowingRows } from '../../hooks/useGrowingRows';
 import { useRowSwipe } from '../../hooks/useRowSwipe';
 import { useRemoveWord } from '../../hooks/useWordActions';
+import { LONG_LIST } from '../../lib/lists';
 import { useVocabulary } from '../../stores/vocabulary';
 import { BookRow } from './BookRow';
 
-const STAY_PUT = { disabled: true };
-const DRAW_DISTANCE = 250;
-
-/** Opening and searching draw one screenful. The rest joins it when the learner scrolls, or a moment later. */
-const FIRST_ROWS = 10;
-const REST_AFTER_MS = 400;
+const SCREENS_AHEAD = 3;
 const FIRST_BATCH = { initialDrawBatchSize: FIRST_ROWS };
 
 interface Props {
@@ -25,7 +22,7 @@ interface Props {
   onOpen(id: string): void;
 }
 
-export function BookList({ entries, now, view, onOpen }: Props) {
+export const BookList = memo(function BookList({ entries, now, view, onOpen }: Props) {
   const { t } = useTranslation();
   const list = useRef<FlashListRef<VocabEntry>>(null);
   const removeWord = useRemoveWord();
@@ -37,15 +34,9 @@ export function BookList({ entries, now, view, onOpen }: Props) {
     [removeWord],
   );
   const { swipe, swipedId } = useRowSwipe(onDelete);
-  const [wholeView, setWholeView] = useState<string>();
-  const isWhole = wholeView === view;
-  const data = useMemo(() => (isWhole ? entries : entries.slice(0, FIRST_ROWS)), [entries, isWhole]);
+  const { rows, showMore, showMoreAtEnd } = useGrowingRows(entries, view);
 
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-    const timer = setTimeout(() => setWholeView(view), REST_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [view]);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
   useEffect(() => swipe.reset(), [swipe, view, entries.length]);
 
   const deleteLabel = t('book.delete');
@@ -65,20 +56,21 @@ export function BookList({ entries, now, view, onOpen }: Props) {
       <GestureDetector gesture={swipe.pan} touchAction="pan-y">
         <View collapsable={false} style={styles.list}>
           <FlashList
+            {...LONG_LIST}
             ref={list}
             testID="book-list"
-            data={data}
+            data={rows}
             renderItem={renderItem}
-            drawDistance={DRAW_DISTANCE}
             overrideProps={FIRST_BATCH}
-            maintainVisibleContentPosition={STAY_PUT}
-            onScrollBeginDrag={() => setWholeView(view)}
+            onScrollBeginDrag={showMore}
+            onEndReached={showMoreAtEnd}
+            onEndReachedThreshold={SCREENS_AHEAD}
             keyboardShouldPersistTaps="handled"
           />
         </View>
       </GestureDetector>
     </GestureHandlerRootView>
   );
-}
+});
 
 const styles = StyleSheet.create({ list: { flex: 1 } });

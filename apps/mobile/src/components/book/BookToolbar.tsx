@@ -25,6 +25,7 @@ export function BookToolbar({ view }: { view: BookView }) {
             label={t('book.search')}
             placeholder={t('book.searchHint')}
             value={query}
+            onFocus={view.prepareSearch}
             onChangeText={setQuery}
             autoCapitalize="none"
             returnKeyType="search"

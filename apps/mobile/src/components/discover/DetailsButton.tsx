@@ -1,12 +1,17 @@
 import type { VideoItem } from '@english-podcast/core/wire/catalog';
-import { useTranslation } from 'react-i18next';
+import type { TFunction } from 'i18next';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../lib/theme';
 import { IconButton } from '../ui/IconButton';
 
+interface Props {
+  video: VideoItem;
+  t: TFunction;
+  onPress(video: VideoItem): void;
+}
+
 /** Lies over a corner of the area that plays the video, since one control may not hold another. */
-export function DetailsButton({ video, onPress }: { video: VideoItem; onPress(video: VideoItem): void }) {
-  const { t } = useTranslation();
+export function DetailsButton({ video, t, onPress }: Props) {
   return (
     <IconButton
       icon="ellipsis-horizontal"

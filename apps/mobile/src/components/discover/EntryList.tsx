@@ -2,15 +2,17 @@ import { FlashList, type FlashListProps, type ListRenderItemInfo } from '@shopif
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useLanguage } from '../../hooks/useLanguage';
 import type { VideoActions } from '../../hooks/useVideoActions';
+import { LONG_LIST } from '../../lib/lists';
 import { space } from '../../lib/theme';
 import { Text } from '../ui/Text';
 import { ContinueWatching } from './ContinueWatching';
 import { FeaturedPicks } from './FeaturedPicks';
 import type { ListEntry } from './listEntries';
 import { VideoRow } from './VideoRow';
+import { reasonOf } from './videoText';
 
-const STAY_PUT = { disabled: true };
 const SCREENS_AHEAD = 2;
 
 type Props = Pick<
@@ -26,6 +28,7 @@ const kindOf = (entry: ListEntry) => entry.kind;
 
 export function EntryList({ entries, actions, ...rest }: Props) {
   const { t } = useTranslation();
+  const language = useLanguage();
   const renderItem = useCallback(
     ({ item }: ListRenderItemInfo<ListEntry>) => {
       switch (item.kind) {
@@ -39,14 +42,17 @@ export function EntryList({ entries, actions, ...rest }: Props) {
           return <FeaturedPicks videos={item.videos} actions={actions} />;
         case 'started':
           return <ContinueWatching style={styles.started} />;
-        case 'video':
-          return <VideoRow video={item.video} actions={actions} showsReason={item.showsReason} />;
+        case 'video': {
+          const reason = item.showsReason ? reasonOf(item.video, language) : undefined;
+          return <VideoRow video={item.video} actions={actions} reason={reason} t={t} />;
+        }
       }
     },
-    [actions, t],
+    [actions, language, t],
   );
   return (
     <FlashList
+      {...LONG_LIST}
       {...rest}
       testID="video-list"
       data={entries}
@@ -54,7 +60,6 @@ export function EntryList({ entries, actions, ...rest }: Props) {
       keyExtractor={keyOf}
       getItemType={kindOf}
       onEndReachedThreshold={SCREENS_AHEAD}
-      maintainVisibleContentPosition={STAY_PUT}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}

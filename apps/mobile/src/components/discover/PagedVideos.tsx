@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -25,21 +25,30 @@ export function PagedVideos({ list: { query, videos, refresh }, entries, actions
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [isPulled, setPulled] = useState(false);
-  const { error, hasNextPage, isFetchNextPageError } = query;
+  const { error, hasNextPage, isFetchingNextPage, isFetchNextPageError, fetchNextPage } = query;
   const retry = () => void refresh();
+
+  // The list's props stay the same from render to render, because it measures all its rows at each change.
+  const loadMore = useCallback(() => void fetchNextPage({ cancelRefetch: false }), [fetchNextPage]);
+  const pull = useCallback(() => {
+    setPulled(true);
+    void refresh().then(() => setPulled(false));
+  }, [refresh]);
+  const moreLabel = t(isFetchNextPageError ? 'discover.loadMoreFailed' : 'discover.loadMore');
+  const footer = useMemo(
+    () =>
+      hasNextPage ? (
+        <Button variant="text" label={moreLabel} isBusy={isFetchingNextPage} onPress={loadMore} />
+      ) : null,
+    [hasNextPage, moreLabel, isFetchingNextPage, loadMore],
+  );
 
   if (!videos?.length && error && !query.isFetching) return <FailureState error={error} onRetry={retry} />;
   if (!videos) return <VideoSkeletons />;
   if (videos.length === 0 && !hasNextPage) return whenEmpty;
 
-  const loadMore = () => void query.fetchNextPage({ cancelRefetch: false });
   const isOutOfDate = !isOnline || query.isRefetchError;
   const cause = !isOnline || failureOf(error).kind === 'offline' ? 'offline' : 'failed';
-
-  function pull() {
-    setPulled(true);
-    void refresh().then(() => setPulled(false));
-  }
 
   return (
     <>
@@ -59,16 +68,7 @@ export function PagedVideos({ list: { query, videos, refresh }, entries, actions
         refreshing={isPulled}
         onRefresh={pull}
         onEndReached={hasNextPage && !isFetchNextPageError ? loadMore : undefined}
-        ListFooterComponent={
-          hasNextPage ? (
-            <Button
-              variant="text"
-              label={t(isFetchNextPageError ? 'discover.loadMoreFailed' : 'discover.loadMore')}
-              isBusy={query.isFetchingNextPage}
-              onPress={loadMore}
-            />
-          ) : null
-        }
+        ListFooterComponent={footer}
       />
     </>
   );

@@ -27,7 +27,12 @@ export const PickCard = memo(function PickCard({ video, actions, width }: Props)
   const reason = reasonOf(video, useLanguage());
   return (
     <Card testID="video-pick" style={[styles.card, { width }]}>
-      <Touchable disabled={video.isUnavailable} onPress={() => actions.play(video)} style={styles.grow}>
+      <Touchable
+        disabled={video.isUnavailable}
+        onPressIn={() => actions.prepare(video)}
+        onPress={() => actions.play(video)}
+        style={styles.grow}
+      >
         <Thumbnail video={video} style={styles.thumbnail} />
         <View style={styles.banner}>
           <View style={styles.titles}>
@@ -55,10 +60,10 @@ export const PickCard = memo(function PickCard({ video, actions, width }: Props)
               {bylineOf(video, t)}
             </Text>
           </View>
-          <VideoLabels video={video} />
+          <VideoLabels video={video} t={t} />
         </View>
       </Touchable>
-      {!video.isUnavailable && <DetailsButton video={video} onPress={actions.showDetails} />}
+      {!video.isUnavailable && <DetailsButton video={video} t={t} onPress={actions.showDetails} />}
     </Card>
   );
 });

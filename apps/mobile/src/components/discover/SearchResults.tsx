@@ -18,7 +18,8 @@ interface Props {
 
 export const SearchResults = memo(function SearchResults({ text, filters, actions, onFilter }: Props) {
   const { t } = useTranslation();
-  const list = useVideoList({ ...filters, q: text }, useIsFocused());
+  const listQuery = useMemo(() => ({ ...filters, q: text }), [filters, text]);
+  const list = useVideoList(listQuery, useIsFocused());
   const entries = useMemo(() => rowEntries(list.videos ?? []), [list.videos]);
   const whenEmpty = hasFilters(filters) ? (
     <NoMatchForFilters onClear={() => onFilter({})} />

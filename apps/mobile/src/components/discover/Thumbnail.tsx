@@ -11,26 +11,15 @@ import { Picture } from './Picture';
 
 export const THUMBNAIL_RATIO = 16 / 9;
 export const ROW_THUMBNAIL_WIDTH = 128;
-const BADGE_TEXT_SCALE = 1.3;
+const BADGE_TEXT = { variant: 'caption', color: colors.inverse, maxFontSizeMultiplier: 1.3 } as const;
 
-/** A video's picture, with its length and how far the learner has got. */
-export function Thumbnail({ video, style }: { video: VideoItem; style: StyleProp<ViewStyle> }) {
+function WatchMarks({ isWatched, share, isForLater }: ReturnType<typeof useWatchState>) {
   const { t } = useTranslation();
-  const { isWatched, share, isForLater } = useWatchState(video);
   const percent = Math.round(share * 100);
-  const badge = {
-    variant: 'caption',
-    color: colors.inverse,
-    maxFontSizeMultiplier: BADGE_TEXT_SCALE,
-  } as const;
   return (
-    <View style={[styles.frame, style]}>
-      <Picture url={mediaUrl(video.thumbnailUrl)} />
-      <Text {...badge} style={[styles.badge, styles.length]}>
-        {formatClock(video.durationSec * 1000)}
-      </Text>
+    <>
       {isWatched && (
-        <Text {...badge} style={[styles.badge, styles.watched]}>
+        <Text {...BADGE_TEXT} style={[styles.badge, styles.watched]}>
           {t('discover.video.watched')}
         </Text>
       )}
@@ -44,6 +33,20 @@ export function Thumbnail({ video, style }: { video: VideoItem; style: StyleProp
           <View style={[styles.played, { width: `${percent}%` }]} />
         </View>
       )}
+    </>
+  );
+}
+
+/** A video's picture, with its length and how far the learner has got. */
+export function Thumbnail({ video, style }: { video: VideoItem; style: StyleProp<ViewStyle> }) {
+  const watch = useWatchState(video);
+  return (
+    <View style={[styles.frame, style]}>
+      <Picture url={mediaUrl(video.thumbnailUrl)} />
+      <Text {...BADGE_TEXT} style={[styles.badge, styles.length]}>
+        {formatClock(video.durationSec * 1000)}
+      </Text>
+      {(watch.isWatched || watch.isForLater || watch.share > 0) && <WatchMarks {...watch} />}
     </View>
   );
 }

@@ -1,11 +1,12 @@
 import type { CategoryId } from '@english-podcast/core/catalog/categories';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useToday } from '../../hooks/useToday';
 import type { VideoActions } from '../../hooks/useVideoActions';
 import { useVideoList } from '../../hooks/useVideoList';
 import { hasFilters, type VideoFilters } from '../../services/catalog';
+import { Coverable } from '../ui/Coverable';
 import { EmptyState } from '../ui/StateView';
 import { rowEntries, topicEntries } from './listEntries';
 import { NoMatchForFilters } from './NoMatchForFilters';
@@ -27,7 +28,11 @@ export const TopicVideos = memo(function TopicVideos(props: Props) {
   const { topic, filters, isChosen, isInView, actions, onClearFilters } = props;
   const { t } = useTranslation();
   const today = useToday();
-  const list = useVideoList({ ...filters, categoryId: topic === 'all' ? undefined : topic }, isInView);
+  const listQuery = useMemo(
+    () => ({ ...filters, categoryId: topic === 'all' ? undefined : topic }),
+    [filters, topic],
+  );
+  const list = useVideoList(listQuery, isInView);
   const isFiltered = hasFilters(filters);
   const entries = useMemo(() => {
     const videos = list.videos ?? [];
@@ -46,14 +51,8 @@ export const TopicVideos = memo(function TopicVideos(props: Props) {
   );
 
   return (
-    <View aria-hidden={!isChosen} style={[StyleSheet.absoluteFill, !isChosen && styles.hidden]}>
+    <Coverable isCovered={!isChosen} style={StyleSheet.absoluteFill}>
       <PagedVideos list={list} entries={entries} actions={actions} whenEmpty={whenEmpty} />
-    </View>
+    </Coverable>
   );
-});
-
-const styles = StyleSheet.create({
-  // In a browser, a transparent list would still take the keyboard's focus.
-  hidden:
-    Platform.OS === 'web' ? ({ visibility: 'hidden' } as ViewStyle) : { opacity: 0, pointerEvents: 'none' },
 });

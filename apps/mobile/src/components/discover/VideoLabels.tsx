@@ -1,5 +1,5 @@
 import { type Fit, fitOf } from '@english-podcast/core/catalog/fit';
-import { useTranslation } from 'react-i18next';
+import type { TFunction } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { space, type Tone, TOUCH_TARGET } from '../../lib/theme';
 import type { ListedVideo } from '../../services/videoCache';
@@ -13,8 +13,7 @@ export const FIT_TONES: Record<Fit, Tone> = {
 };
 
 /** The level and the personal labels. It leaves room at its right for the details button. */
-export function VideoLabels({ video }: { video: ListedVideo }) {
-  const { t } = useTranslation();
+export function VideoLabels({ video, t }: { video: ListedVideo; t: TFunction }) {
   const { knownPercent, dueCount } = video.forMe;
   const fit = fitOf(knownPercent);
   if (video.isUnavailable) {

@@ -1,7 +1,6 @@
+import type { TFunction } from 'i18next';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useLanguage } from '../../hooks/useLanguage';
 import type { VideoActions } from '../../hooks/useVideoActions';
 import { colors, radius, space } from '../../lib/theme';
 import type { ListedVideo } from '../../services/videoCache';
@@ -13,23 +12,28 @@ import { DetailsButton } from './DetailsButton';
 import { ROW_THUMBNAIL_WIDTH, Thumbnail } from './Thumbnail';
 import { TranscriptHit } from './TranscriptHit';
 import { VideoLabels } from './VideoLabels';
-import { bylineOf, chineseTitleOf, reasonOf } from './videoText';
+import { bylineOf, chineseTitleOf } from './videoText';
 
 interface Props {
   video: ListedVideo;
   actions: VideoActions;
-  showsReason?: boolean;
+  /** Why it was picked, where the list shows that. */
+  reason?: string;
+  /** The list's own: a translation hook in each part of each row slows scrolling. */
+  t: TFunction;
 }
 
-export const VideoRow = memo(function VideoRow({ video, actions, showsReason }: Props) {
-  const { t } = useTranslation();
-  const language = useLanguage();
-  const reason = showsReason && reasonOf(video, language);
+export const VideoRow = memo(function VideoRow({ video, actions, reason, t }: Props) {
   const { hit, isUnavailable } = video;
   return (
     <Card testID="video-row" style={styles.card}>
       <View>
-        <Touchable disabled={isUnavailable} onPress={() => actions.play(video)} style={styles.body}>
+        <Touchable
+          disabled={isUnavailable}
+          onPressIn={() => actions.prepare(video)}
+          onPress={() => actions.play(video)}
+          style={styles.body}
+        >
           <Beside
             align="flex-start"
             leading={<Thumbnail video={video} style={[styles.thumbnail, isUnavailable && styles.faded]} />}
@@ -51,9 +55,9 @@ export const VideoRow = memo(function VideoRow({ video, actions, showsReason }: 
               {reason}
             </Text>
           ) : null}
-          <VideoLabels video={video} />
+          <VideoLabels video={video} t={t} />
         </Touchable>
-        {!isUnavailable && <DetailsButton video={video} onPress={actions.showDetails} />}
+        {!isUnavailable && <DetailsButton video={video} t={t} onPress={actions.showDetails} />}
       </View>
       {hit && !isUnavailable && <TranscriptHit hit={hit} onPress={() => actions.play(video, hit.startMs)} />}
     </Card>

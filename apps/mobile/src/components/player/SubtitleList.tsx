@@ -3,8 +3,10 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useKaraoke } from '../../hooks/useKaraoke';
 import type { SubtitleMode } from '../../hooks/useSubtitleMode';
+import { LONG_LIST } from '../../lib/lists';
 import { mayAnimate } from '../../lib/motion';
 import { colors, radius, shadows, space } from '../../lib/theme';
 import type { Playback } from '../../services/playback';
@@ -36,6 +38,8 @@ export const SubtitleList = memo(function SubtitleList({
   const { t } = useTranslation();
   const karaoke = useKaraoke(playback, lines);
   const list = useRef<FlashListRef<SubtitleLine>>(null);
+  // A line of large text can fill the list, and must then show from its start.
+  const viewPosition = useIsLargeText() ? 0 : RESTING_PLACE;
   const touchStartY = useRef(0);
   const [hasLoaded, setLoaded] = useState(false);
   const [isFollowing, setFollowing] = useState(true);
@@ -46,7 +50,7 @@ export const SubtitleList = memo(function SubtitleList({
     const scrollToActive = (animated: boolean) => {
       if (hasStopped) return;
       const index = Math.min(karaoke.getState().line, lines.length - 1);
-      if (index > 0) return list.current?.scrollToIndex({ index, animated, viewPosition: RESTING_PLACE });
+      if (index > 0) return list.current?.scrollToIndex({ index, animated, viewPosition });
       return list.current?.scrollToTop({ animated });
     };
     // A long jump lands by estimated heights, so it is made again once its rows have been measured.
@@ -60,7 +64,7 @@ export const SubtitleList = memo(function SubtitleList({
       hasStopped = true;
       unsubscribe();
     };
-  }, [karaoke, isFollowing, hasLoaded, mode, lines.length]);
+  }, [karaoke, isFollowing, hasLoaded, mode, lines.length, viewPosition]);
 
   const onPlayFrom = useCallback(
     (line: SubtitleLine) => {
@@ -92,11 +96,11 @@ export const SubtitleList = memo(function SubtitleList({
       }
     >
       <FlashList
+        {...LONG_LIST}
         ref={list}
         data={lines}
         renderItem={renderItem}
         ListHeaderComponent={header}
-        maintainVisibleContentPosition={{ disabled: true }}
         onLoad={() => setLoaded(true)}
         {...handScrolling}
       />

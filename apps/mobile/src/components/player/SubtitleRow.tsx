@@ -5,7 +5,7 @@ import { StyleSheet, Text as Span, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Karaoke } from '../../hooks/useKaraoke';
 import type { SubtitleMode } from '../../hooks/useSubtitleMode';
-import { useWordMark } from '../../hooks/useWordMark';
+import { useWordMarks, type WordMark } from '../../hooks/useWordMarks';
 import { formatClock } from '../../lib/format';
 import { colors, radius, space, tones } from '../../lib/theme';
 import { Text } from '../ui/Text';
@@ -21,11 +21,11 @@ interface WordProps extends Pick<LineActions, 'onWord'> {
   line: SubtitleLine;
   token: Token;
   index: number;
+  mark: WordMark;
   isLit: boolean;
 }
 
-const Word = memo(function Word({ line, token, index, isLit, onWord }: WordProps) {
-  const mark = useWordMark([token.lemma, token.phrase]);
+const Word = memo(function Word({ line, token, index, mark, isLit, onWord }: WordProps) {
   return (
     <Span
       testID={isLit ? 'lit-word' : mark && `${mark}-word`}
@@ -58,6 +58,7 @@ export const SubtitleRow = memo(function SubtitleRow({
   const isActive = useStore(karaoke, (now) => now.isSpoken && now.line === line.index);
   const litWord = useStore(karaoke, (now) => (isPro && now.line === line.index ? now.word : -1));
   const { textEn, tokens } = line;
+  const marks = useWordMarks(tokens);
   const time = formatClock(line.startMs);
 
   return (
@@ -81,6 +82,7 @@ export const SubtitleRow = memo(function SubtitleRow({
                 line={line}
                 token={token}
                 index={index}
+                mark={marks[index]}
                 isLit={index === litWord}
                 onWord={onWord}
               />,

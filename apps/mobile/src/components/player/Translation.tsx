@@ -1,6 +1,7 @@
 import type { SubtitleLine } from '@english-podcast/core/wire/subtitles';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { translationQuery } from '../../hooks/useSubtitles';
@@ -32,10 +33,10 @@ function TranslatedOnDemand({ line, isAlone }: Props) {
   return <Chinese text={t(isError ? 'player.translationUnavailable' : 'player.translating')} />;
 }
 
-export function Translation({ line, isAlone }: Props) {
+export const Translation = memo(function Translation({ line, isAlone }: Props) {
   if (!line.textZh) return <TranslatedOnDemand line={line} isAlone={isAlone} />;
   return <Chinese text={line.textZh} byMachine={line.zhByMachine} isAlone={isAlone} />;
-}
+});
 
 export function LockedTranslation() {
   const { t } = useTranslation();

@@ -1,9 +1,16 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, type Tone, tones } from '../../lib/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-export function Pill({ label, tone = 'grey', icon }: { label: string; tone?: Tone; icon?: IconName }) {
+interface Props {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+export const Pill = memo(function Pill({ label, tone = 'grey', icon }: Props) {
   const { fill, border, text } = tones[tone];
   return (
     <View style={[styles.pill, { backgroundColor: fill, borderColor: border }]}>
@@ -13,7 +20,7 @@ export function Pill({ label, tone = 'grey', icon }: { label: string; tone?: Ton
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: {

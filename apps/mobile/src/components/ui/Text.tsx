@@ -1,7 +1,7 @@
-import { createContext, useContext } from 'react';
+import { createContext, memo, useContext } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { scaledText } from '../../lib/textScale';
-import { colors, typography } from '../../lib/theme';
+import { colors, tones, typography } from '../../lib/theme';
 
 type Variant = keyof typeof typography;
 
@@ -17,12 +17,29 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
-export function Text({ variant = 'body', color = colors.text, centered, style, ...rest }: Props) {
+export const Text = memo(function Text({
+  variant = 'body',
+  color = colors.text,
+  centered,
+  style,
+  ...rest
+}: Props) {
   const limit = useContext(TextScaleLimit);
   const maxScale = rest.maxFontSizeMultiplier ?? limit ?? MAX_SCALES[variant];
-  const look = [styles.text, typography[variant], { color }, centered && styles.centered, style];
+  const look = [styles.text, variants[variant], inks[color] ?? { color }, centered && styles.centered, style];
   return <NativeText {...rest} maxFontSizeMultiplier={maxScale} style={scaledText(look, maxScale)} />;
-}
+});
+
+// A browser turns a registered style into a class once, and any other into inline rules at every render.
+const variants = StyleSheet.create(typography);
+const inks = StyleSheet.create(
+  Object.fromEntries(
+    [...Object.values(colors), ...Object.values(tones).map(({ text }) => text)].map((color) => [
+      color,
+      { color },
+    ]),
+  ),
+);
 
 const styles = StyleSheet.create({
   // Without these, a browser lets one long word push the text out of its row.
