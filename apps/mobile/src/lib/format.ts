@@ -10,3 +10,7 @@ export function formatClock(ms: number): string {
 export function formatDate(time: string | number, language: string): string {
   return new Date(time).toLocaleDateString(language, { year: 'numeric', month: 'short', day: 'numeric' });
 }
+
+export function formatYuan(fen: number): string {
+  return `¥${Math.round(fen) / 100}`;
+}

@@ -1,8 +1,10 @@
-import { useEffect } from 'react';
+import type { Plan } from '@english-podcast/core/wire/billing';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Benefits } from '../components/paywall/Benefits';
 import { PlanPicker } from '../components/paywall/PlanPicker';
+import { Purchase } from '../components/paywall/Purchase';
 import { Button } from '../components/ui/Button';
 import { IconTile } from '../components/ui/Icon';
 import { Screen } from '../components/ui/Screen';
@@ -19,21 +21,28 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const plans = usePlans();
   const { restore } = usePurchases();
   const isPro = useIsPro();
+  const [planId, setPlanId] = useState<Plan['id']>('yearly');
+  const plan = plans.data?.items.find(({ id }) => id === planId);
 
   useEffect(() => {
     if (isPro) navigation.goBack();
   }, [isPro, navigation]);
 
   return (
-    <Screen title={t('paywall.title')}>
+    <Screen
+      title={t('paywall.title')}
+      footer={plan && <Purchase plan={plan} isOpen={Boolean(plans.data?.purchasesOpen)} />}
+    >
       <View style={styles.pitch}>
         <IconTile name="diamond" tone="amber" size={56} />
-        <Text variant="heading" centered>
+        <Text role="heading" variant="heading" centered>
           {t(`paywall.reasons.${route.params?.reason ?? 'general'}`)}
         </Text>
       </View>
       <Benefits />
-      <Loaded query={plans}>{(list) => <PlanPicker plans={list} />}</Loaded>
+      <Loaded query={plans}>
+        {({ items }) => plan && <PlanPicker plans={items} chosen={plan} onChoose={setPlanId} />}
+      </Loaded>
       <Button
         variant="text"
         label={t('paywall.restore')}

@@ -37,6 +37,7 @@ function Player({ videoId, startMs }: ScreenProps<'Player'>['route']['params']) 
     );
   }
 
+  const hasNoSource = !playback && Boolean(sourceError ?? details.error);
   const retryAll = () => {
     if (!video) void details.refetch();
     if (!subtitles.data) void subtitles.refetch();
@@ -65,19 +66,16 @@ function Player({ videoId, startMs }: ScreenProps<'Player'>['route']['params']) 
         />
       }
     >
-      <VideoStage
-        playback={playback}
-        isCapped={isCapped}
-        hasNoSource={!playback && Boolean(sourceError ?? details.error)}
-        onRetry={retryAll}
-      >
+      <VideoStage playback={playback} isCapped={isCapped} hasNoSource={hasNoSource} onRetry={retryAll}>
         <Bar>
           <CaptureNotice source="video" style={styles.notice} />
         </Bar>
       </VideoStage>
-      <Loaded query={subtitles}>
-        {(track) => <Transcript playback={playback} video={video} track={track} />}
-      </Loaded>
+      {(subtitles.data || !hasNoSource) && (
+        <Loaded query={subtitles}>
+          {(track) => <Transcript playback={playback} video={video} track={track} />}
+        </Loaded>
+      )}
       {showsDetails && video && <VideoDetailsSheet video={video} onClose={() => setShowsDetails(false)} />}
     </Screen>
   );

@@ -6,14 +6,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAddByHand } from '../../hooks/useWordActions';
-import { colors, radius, space, tones } from '../../lib/theme';
+import { colors, space, tones } from '../../lib/theme';
 import { playSound } from '../../services/sound';
 import { useVocabulary } from '../../stores/vocabulary';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
-import { ListenButton } from '../ui/ListenButton';
 import { Text } from '../ui/Text';
 import { ExampleQuote } from '../word/ExampleQuote';
+import { WordPanel } from '../word/WordPanel';
 
 function ChosenWord({ lessonId, taught }: { lessonId: string; taught: LessonWord }) {
   const { t } = useTranslation();
@@ -21,16 +21,10 @@ function ChosenWord({ lessonId, taught }: { lessonId: string; taught: LessonWord
   const keyWord = keyWordOf(lessonId, taught);
   const isSaved = useVocabulary(({ book }) => book?.find(wordKey(taught.word))?.deleted === false);
   return (
-    <View style={styles.panel}>
-      <View style={styles.head}>
-        <View style={styles.words}>
-          <Text variant="heading" color={tones.blue.strong}>
-            {taught.word}
-          </Text>
-          <Text>{taught.gloss}</Text>
-        </View>
-        <ListenButton url={taught.audioUrl} text={taught.word} />
-      </View>
+    <WordPanel word={taught.word} audioUrl={taught.audioUrl}>
+      <Text variant="strong" color={tones.blue.text}>
+        {taught.gloss}
+      </Text>
       <ExampleQuote example={keyWord.example} />
       <Button
         compact
@@ -40,7 +34,7 @@ function ChosenWord({ lessonId, taught }: { lessonId: string; taught: LessonWord
         disabled={isSaved}
         onPress={() => void addByHand(draftFromDictionary(keyWord, 'lesson'))}
       />
-    </View>
+    </WordPanel>
   );
 }
 
@@ -83,7 +77,4 @@ export function LessonWords({ lesson }: { lesson: Lesson }) {
 const styles = StyleSheet.create({
   frame: { gap: space.sm },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  panel: { gap: space.row, padding: space.md, backgroundColor: tones.blue.fill, borderRadius: radius.md },
-  head: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  words: { flex: 1 },
 });

@@ -1,52 +1,34 @@
-import type { Plan, PlanList } from '@english-podcast/core/wire/billing';
-import { useState } from 'react';
+import type { Plan } from '@english-podcast/core/wire/billing';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePurchases } from '../../hooks/usePurchases';
+import { formatYuan } from '../../lib/format';
 import { colors, radius, space } from '../../lib/theme';
-import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Segmented } from '../ui/Segmented';
 import { Text } from '../ui/Text';
 
-const yuan = (fen: number) => `¥${Math.round(fen) / 100}`;
+interface Props {
+  plans: Plan[];
+  chosen: Plan;
+  onChoose(id: Plan['id']): void;
+}
 
-export function PlanPicker({ plans }: { plans: PlanList }) {
+export function PlanPicker({ plans, chosen, onChoose }: Props) {
   const { t } = useTranslation();
-  const { purchase } = usePurchases();
-  const [planId, setPlanId] = useState<Plan['id']>('yearly');
-  const plan = plans.items.find(({ id }) => id === planId);
-  if (!plan) return null;
-
   return (
     <Card>
       <Segmented
         label={t('paywall.plan')}
-        options={plans.items.map(({ id }) => ({ value: id, label: t(`paywall.plans.${id}`) }))}
-        value={planId}
-        onChange={setPlanId}
+        options={plans.map(({ id }) => ({ value: id, label: t(`paywall.plans.${id}`) }))}
+        value={chosen.id}
+        onChange={onChoose}
       />
       <View style={styles.price}>
-        <Text variant="display">{yuan(plan.price)}</Text>
+        <Text variant="display">{formatYuan(chosen.price)}</Text>
         <Text variant="small" color={colors.muted} centered>
-          {t(`paywall.per.${plan.id}`, { price: yuan(plan.price / plan.months) })}
+          {t(`paywall.per.${chosen.id}`, { price: formatYuan(chosen.price / chosen.months) })}
         </Text>
       </View>
-      {plans.purchasesOpen ? (
-        <>
-          <Button
-            label={t('paywall.buy', { price: yuan(plan.price) })}
-            isBusy={purchase.isPending}
-            onPress={() => purchase.mutate(plan.id)}
-          />
-          <Text variant="caption" color={colors.muted} centered>
-            {t('paywall.testPurchase')}
-          </Text>
-        </>
-      ) : (
-        <Banner tone="amber" icon="time-outline" message={t('paywall.closed')} />
-      )}
     </Card>
   );
 }

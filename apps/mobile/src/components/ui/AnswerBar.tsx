@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radius.pill,
   },
-  note: { flexGrow: 1, flexBasis: 170 },
+  note: { flexShrink: 1 },
 });

@@ -54,7 +54,7 @@ export function CaptureNotice({ source, style }: { source: WordSource; style?: S
               onPress={() => dismissCapture(source)}
             />
           </View>
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={2} style={styles.words}>
             {kept.map((entry) => entry.word).join(' · ')}
           </Text>
           <View style={styles.actions}>
@@ -89,6 +89,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
   },
   head: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  words: { paddingRight: space.row },
   title: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
 });

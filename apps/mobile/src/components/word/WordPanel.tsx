@@ -1,19 +1,17 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space, tones } from '../../lib/theme';
-import { pronounce } from '../../services/sound';
-import { IconButton } from '../ui/IconButton';
+import { ListenButton } from '../ui/ListenButton';
 import { Text } from '../ui/Text';
 
 interface Props {
   word: string;
-  phonetic: string;
+  phonetic?: string;
+  audioUrl?: string;
   children?: ReactNode;
 }
 
-export function WordPanel({ word, phonetic, children }: Props) {
-  const { t } = useTranslation();
+export function WordPanel({ word, phonetic, audioUrl, children }: Props) {
   return (
     <View style={styles.panel}>
       <View style={styles.head}>
@@ -27,13 +25,7 @@ export function WordPanel({ word, phonetic, children }: Props) {
           </Text>
           {phonetic ? <Text color={colors.muted}>{`/${phonetic}/`}</Text> : null}
         </View>
-        <IconButton
-          icon="volume-high"
-          color={colors.inverse}
-          label={t('word.pronounce', { word })}
-          onPress={() => void pronounce(word)}
-          style={styles.speaker}
-        />
+        <ListenButton url={audioUrl} text={word} />
       </View>
       {children}
     </View>
@@ -44,5 +36,4 @@ const styles = StyleSheet.create({
   panel: { gap: space.sm, padding: space.md, backgroundColor: tones.blue.fill, borderRadius: radius.md },
   head: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   words: { flex: 1 },
-  speaker: { backgroundColor: tones.blue.strong },
 });

@@ -30,10 +30,10 @@ export const discover = bilingual(
       due: '{{count}} due',
     },
     fit: {
-      easy: 'Easy · {{percent}}%',
-      justRight: 'Just right · {{percent}}%',
-      stretch: 'A stretch · {{percent}}%',
-      hard: 'Hard · {{percent}}%',
+      easy: 'Easy · {{percent}}% known',
+      justRight: 'Just right · {{percent}}% known',
+      stretch: 'A stretch · {{percent}}% known',
+      hard: 'Hard · {{percent}}% known',
     },
     filters: {
       title: 'Filters',
