@@ -22,6 +22,8 @@ const DISK_FULL_CODES = /^(ENOSPC|EDQUOT|53100)$/;
 const DATABASE_DOWN =
   /^(ECONN(REFUSED|RESET)|EPIPE|57P0\d|08\d{3}|Connection terminated|timeout exceeded|Client has encountered)/;
 const NUL_IN_TEXT_CODES = /^(22021|22P05)$/;
+/** A write that was under way when its account was deleted. */
+const OWNER_IS_GONE = /_user_id_users_id_fk/;
 
 function describeFailure(error: FastifyError, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
@@ -40,6 +42,7 @@ function describeFailure(error: FastifyError, request: FastifyRequest): ApiError
   if (DAMAGED_FORM.test(error.message)) return invalidField('body', 'is not a whole multipart form');
   const { code = '', message } = rootCause(error);
   if (NUL_IN_TEXT_CODES.test(code)) return invalidField('text', 'cannot hold the NUL character');
+  if (OWNER_IS_GONE.test(message)) return new ApiError(401, 'unauthorized', 'This account has been deleted.');
   request.log.error({ err: error, req: request }, 'A request failed');
   if (DISK_FULL_CODES.test(code)) return new ApiError(507, 'disk_full', "The server's disk is full.");
   if (DATABASE_DOWN.test(code || message)) {

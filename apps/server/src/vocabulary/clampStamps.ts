@@ -1,5 +1,6 @@
 import { stampAfter } from '@english-podcast/core/sync/clock';
-import { PARTS, type Stamps } from '@english-podcast/core/vocabulary/entry';
+import { PARTS, type Stamps, type VocabEntry } from '@english-podcast/core/vocabulary/entry';
+import { uniteExamples } from '@english-podcast/core/vocabulary/merge';
 
 /** Clocks that agree this closely are believed. */
 const TOLERANCE_MS = 60_000;
@@ -26,4 +27,13 @@ export function clampStamps(
     stamps[name] = used.get(stamp) ?? stamp;
   }
   return { stamps, corrections: [...used].slice(-CORRECTIONS_KEPT) };
+}
+
+/** An example that came with the clamped edit moves with it, or it would stay the newest for good. */
+export function restamp(entry: VocabEntry, stamps: Stamps): VocabEntry {
+  if (stamps.entry === entry.stamps.entry) return { ...entry, stamps };
+  const examples = entry.examples.map((example) =>
+    example.addedAt === entry.stamps.entry ? { ...example, addedAt: stamps.entry } : example,
+  );
+  return { ...entry, stamps, examples: uniteExamples(examples) };
 }

@@ -6,7 +6,7 @@ import type { SyncRequest, VocabRecord } from '@english-podcast/core/wire/vocabu
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { ApiError } from '../http/errors';
-import { clampStamps, type Corrections } from './clampStamps';
+import { clampStamps, type Corrections, restamp } from './clampStamps';
 import { readCursor, writeCursor } from './cursor';
 import { findRows, lockBook, type NewRow, readPage, type StoredRow, writeRows } from './queries';
 
@@ -47,7 +47,8 @@ function mergeIntoRow(
     { stamps: stored?.stamps, corrections: earlier },
     now,
   );
-  const entry = stored ? mergeEntries(stored, { ...sent, stamps }) : { ...sent, stamps };
+  const clamped = restamp(sent, stamps);
+  const entry = stored ? mergeEntries(stored, clamped) : clamped;
   const record = serialise(entry);
   const isUntouched = !stored && corrections.length === 0;
   return { entry, record, corrections, asSent: isUntouched || record === serialise(sent) };

@@ -78,3 +78,12 @@ test('the database and the device agree on the digest of stamps whose sum wraps 
   }));
   expect((await sync(await server.signIn(), records)).body).toEqual({});
 });
+
+test('a write that races the deletion of its account is stored or told to sign in', async () => {
+  const learner = await server.signIn();
+  const writes = () => Array.from({ length: 10 }, () => learner.put('/progress', progress(1000, 0)));
+  const replies = await Promise.all([...writes(), learner.delete('/account'), ...writes()]);
+  expect(replies.map(({ status }) => status).filter((status) => ![200, 204, 401].includes(status))).toEqual(
+    [],
+  );
+});

@@ -43,3 +43,12 @@ test('500 bare records and then their deletions reach the app, and an older copy
   await phone.sync();
   expect(phone.words()).toEqual(['word0']);
 });
+
+test('V5: a later edit of the example beats one from a clock an hour fast', async () => {
+  const record = bareRecord('calm');
+  await sync([{ ...record, updatedAt: new Date(Date.now() + 3_600_000).toISOString() }]);
+  server.advanceClock(300_000);
+  const edit = { exampleEn: 'Stay calm.', note: 'B', updatedAt: server.context.now().toISOString() };
+  await sync([{ ...record, ...edit }]);
+  expect((await sync([])).changes).toMatchObject([edit]);
+});
