@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 /** Writes values into the store that the web app keeps in IndexedDB. The app must not be running. */
-export async function writeDeviceStore(page: Page, url: string, values: Record<string, string>) {
+async function writeDeviceStore(page: Page, url: string, values: Record<string, string>) {
   await page.goto(`${url}/health`);
   await page.evaluate(async (pairs) => {
     const opening = indexedDB.open('english-podcast');

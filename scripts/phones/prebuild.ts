@@ -3,7 +3,7 @@ import { join, resolve } from 'node:path';
 import { execa } from 'execa';
 import { expo } from '../expo';
 
-export const APP = resolve('apps/mobile');
+const APP = resolve('apps/mobile');
 const NEEDED = ['package.json', 'app.config.js', 'react-native.config.js', 'index.ts', 'config', 'assets'];
 
 export interface Projects {

@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events';
 
 /** Stands in for expo-video's player. It loads and advances only when a test says so. */
-export class StandInPlayer {
+class StandInPlayer {
   status = 'loading';
   playing = false;
   currentTime = 0;

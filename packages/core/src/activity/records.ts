@@ -3,7 +3,7 @@ import type { ActivityRecord, Position, Preferences } from '../wire/activity';
 
 export const MAX_ACTIVITY_CHANGES = 1000;
 
-export const DEFAULT_PREFERENCES: Preferences = {
+const DEFAULT_PREFERENCES: Preferences = {
   level: DEFAULT_LEARNER_LEVEL,
   language: 'device',
   reminderTime: '20:00',

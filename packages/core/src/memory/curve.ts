@@ -19,7 +19,7 @@ function intervalMs(stage: number): number {
 }
 
 /** The share of its interval that a word has waited: 0 when just reviewed, 1 when due. */
-export function placeOf({ stage, dueAt }: VocabEntry, now: number): number {
+function placeOf({ stage, dueAt }: VocabEntry, now: number): number {
   return Math.min(Math.max(1 + (now - dueAt) / intervalMs(stage), 0), LATEST_PLACE);
 }
 

@@ -4,7 +4,7 @@ import { startOfWeek } from 'date-fns/startOfWeek';
 import type { Review, VocabEntry } from '../vocabulary/entry';
 import { INTERVAL_DAYS, LAST_STAGE } from '../vocabulary/schedule';
 
-export const FORECAST_DAYS = 30;
+const FORECAST_DAYS = 30;
 const WEEK_DAYS = 7;
 
 /** The local midnights that begin `count` days and the one after them. */

@@ -44,7 +44,7 @@ function sound({ phonetic = '' }: Candidate): string {
 }
 
 /** True of synonyms, of relatives such as decide and decision, and of words that sound the same. */
-export function couldBeConfused(first: Candidate, second: Candidate): boolean {
+function couldBeConfused(first: Candidate, second: Candidate): boolean {
   const stem = ({ word }: Candidate) => wordKey(word).slice(0, SHARED_STEM);
   return (
     spellings(first).some((spelling) => spellings(second).includes(spelling)) ||

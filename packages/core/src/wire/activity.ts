@@ -73,7 +73,6 @@ export const activitySyncSchema = z.object({
   /** `digestOf` all that the device holds, these changes included. */
   digest: z.string().max(50),
 });
-export type ActivitySync = z.infer<typeof activitySyncSchema>;
 
 export const activitySyncReplySchema = z.object({
   /** All of the account's records; absent when the device already holds exactly these. */

@@ -105,4 +105,3 @@ export const keyWordsQuerySchema = viewerQuerySchema.pick({ learnerLevel: true }
 });
 
 export const playbackSchema = z.object({ url: z.string() });
-export type Playback = z.infer<typeof playbackSchema>;

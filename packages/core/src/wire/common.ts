@@ -15,4 +15,3 @@ export const errorSchema = z.object({ error: z.object({ code: z.string(), messag
 export type ErrorBody = z.infer<typeof errorSchema>;
 
 export const healthSchema = z.object({ status: z.literal('ok'), localMode: z.boolean() });
-export type Health = z.infer<typeof healthSchema>;
