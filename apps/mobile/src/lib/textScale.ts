@@ -5,7 +5,7 @@ export function useTextScale(): number {
   return useWindowDimensions().fontScale;
 }
 
+type Scaling = (style: StyleProp<TextStyle>, maxScale?: number | null) => StyleProp<TextStyle>;
+
 /** A phone scales text by itself. */
-export function scaledText(style: StyleProp<TextStyle>, _maxScale?: number | null): StyleProp<TextStyle> {
-  return style;
-}
+export const scaledText: Scaling = (style) => style;
