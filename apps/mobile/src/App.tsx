@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ui/ErrorBoundary';
+import { loadIconFont } from './components/ui/Icon';
 import { ToastHost } from './components/ui/ToastHost';
 import { startI18n } from './i18n/i18n';
 import { trackReducedMotion } from './lib/motion';
@@ -14,6 +15,7 @@ import { restoreSession, useAccount } from './stores/account';
 import { listenForReminderTaps } from './stores/reminder';
 
 void startCrashReports();
+loadIconFont();
 startI18n();
 trackConnection();
 trackReducedMotion();

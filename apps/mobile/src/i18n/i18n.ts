@@ -1,7 +1,7 @@
-import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { Platform } from 'react-native';
+import { deviceLanguageCode } from './deviceLocale';
 import { account } from './strings/account';
 import { book } from './strings/book';
 import { common } from './strings/common';
@@ -54,7 +54,7 @@ function textIn(language: Language) {
 }
 
 export function deviceLanguage(): Language {
-  return getLocales()[0].languageCode === 'zh' ? 'zh' : 'en';
+  return deviceLanguageCode() === 'zh' ? 'zh' : 'en';
 }
 
 export function startI18n(): void {

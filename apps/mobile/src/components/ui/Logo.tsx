@@ -1,13 +1,11 @@
-import { Image } from 'expo-image';
-import { View } from 'react-native';
-import mark from '../../../assets/mark.svg';
-import { colors } from '../../lib/theme';
+import { Image, View } from 'react-native';
+import badge from '../../../assets/badge.png';
 
+/** Not drawn by expo-image, which would add to the first download. */
 export function Logo({ size }: { size: number }) {
-  const box = { width: size, height: size, padding: size * 0.17, borderRadius: size / 4 };
   return (
-    <View aria-hidden style={[box, { backgroundColor: colors.primary }]}>
-      <Image source={mark} alt="" contentFit="contain" style={{ flex: 1 }} />
+    <View aria-hidden>
+      <Image source={badge} fadeDuration={0} style={{ width: size, height: size }} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-declare module '*.svg' {
+declare module '*.png' {
   const asset: number;
   export default asset;
 }
