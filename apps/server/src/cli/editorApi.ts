@@ -40,20 +40,27 @@ async function findAccess(command: Command): Promise<EditorAccess> {
   return JSON.parse(saved) as EditorAccess;
 }
 
+function explainSilence(server: string, cause: NodeJS.ErrnoException | undefined): string {
+  if (cause?.code === 'UND_ERR_HEADERS_TIMEOUT') {
+    return 'The server has not finished after five minutes. It carries on: look at the result later.';
+  }
+  const fault = cause?.message.includes('redirect') ? 'redirects: give its final address' : 'does not answer';
+  return `The server at ${server} ${fault}.`;
+}
+
 /** Sends JSON, or files as FormData. A refusal is thrown with the server's own message. */
 export async function callEditorApi<Answer>(command: Command, method: string, path: string, body?: object) {
   const { server, token } = await findAccess(command);
   const isJson = body !== undefined && !(body instanceof FormData);
   const response = await fetch(`${server.replace(/\/$/, '')}${path}`, {
     method,
+    // To be able to follow a redirect, fetch would keep a whole uploaded video in memory.
+    redirect: 'error',
+    window: null,
     headers: { authorization: `Bearer ${token}`, ...(isJson && { 'content-type': 'application/json' }) },
     body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
   }).catch(({ cause }: { cause?: NodeJS.ErrnoException }) => {
-    throw new Error(
-      cause?.code === 'UND_ERR_HEADERS_TIMEOUT'
-        ? 'The server has not finished after five minutes. It carries on: look at the result later.'
-        : `The server at ${server} does not answer.`,
-    );
+    throw new Error(explainSilence(server, cause));
   });
   const answer: unknown = await response.json().catch(() => undefined);
   if (!response.ok) {

@@ -1,6 +1,8 @@
+import type { SubtitleLine } from '@english-podcast/core/wire/subtitles';
 import { carryWordTimes } from './carryTimes';
 import { countHan, simplifierFor } from './chineseText';
-import { textOf, type ChineseCue, type Word } from './cue';
+import { timedWordsOf } from './correction';
+import { textOf, type ChineseCue } from './cue';
 import type { DraftLine, DroppedCue } from './draft';
 import { SubtitleError } from './error';
 import type { SubtitleFile } from './file';
@@ -38,9 +40,9 @@ export async function importSubtitles(sources: SubtitleSources): Promise<Importe
 }
 
 /** Reads an editor's correction of an exported track: its cues stay as they are, and word times carry over. */
-export async function importCorrection(file: SubtitleFile, timedWords: Word[]): Promise<ImportedTrack> {
-  const track = readEnglish(file);
-  const fragments = carryWordTimes(track.english, timedWords).map(toFragment);
+export async function importCorrection(file: SubtitleFile, exported: SubtitleLine[]): Promise<ImportedTrack> {
+  const track = readEnglish(file, new Set(exported.flatMap(({ textZh }) => textZh ?? [])));
+  const fragments = carryWordTimes(track.english, timedWordsOf(exported)).map(toFragment);
   const unpaired = pairChinese(fragments, track.chinese);
   return finish(toDraftLines(fragments.map((fragment) => [fragment])), [...track.dropped, ...unpaired]);
 }
@@ -54,18 +56,18 @@ async function finish(lines: DraftLine[], dropped: DroppedCue[]): Promise<Import
   };
 }
 
-function readTrack(file: SubtitleFile): SeparatedTrack {
+function readTrack(file: SubtitleFile, translations?: Set<string>): SeparatedTrack {
   try {
     const { speech, dropped } = withoutOnScreenText(readCues(file.bytes));
-    const track = separateLanguages(speech);
+    const track = separateLanguages(speech, translations);
     return { ...track, dropped: [...dropped, ...track.dropped] };
   } catch (error) {
     throw error instanceof SubtitleError ? refusal(file, error.message) : error;
   }
 }
 
-function readEnglish(file: SubtitleFile): SeparatedTrack {
-  const track = readTrack(file);
+function readEnglish(file: SubtitleFile, translations?: Set<string>): SeparatedTrack {
+  const track = readTrack(file, translations);
   const letters = track.english.map((cue) => textOf(cue.words).replace(/\P{L}/gu, '')).join('');
   const isLatin = letters.replace(/[^A-Za-z]/g, '').length * 2 > letters.length;
   if (isLatin && track.english.length * 5 >= track.chinese.length) return track;

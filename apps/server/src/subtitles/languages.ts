@@ -12,14 +12,17 @@ export interface SeparatedTrack {
 const SPEAKER_MARK = /^(?:>>+|[-–—])$/;
 const LATIN_WORD = /[A-Za-z]{2}/;
 
-export function separateLanguages(fileCues: Cue[]): SeparatedTrack {
+/** `translations` are texts known to be the Chinese of a line, even if they are only a name in Latin letters. */
+export function separateLanguages(fileCues: Cue[], translations?: Set<string>): SeparatedTrack {
   const cues = withSharedRowsSplit(fileCues);
   const chineseRowsOf = chineseRowFinder(cues);
   const track: SeparatedTrack = { english: [], chinese: [], dropped: [] };
 
   for (const cue of cues) {
     const { startMs, endMs } = cue;
-    const chineseRows = chineseRowsOf(cue);
+    const found = chineseRowsOf(cue);
+    const chineseRows =
+      found.length > 0 ? found : cue.rows.slice(1).filter((row) => translations?.has(textOf(row)));
     const words = cue.rows.filter((row) => !chineseRows.includes(row)).flat();
     const chinese = joinChinese(chineseRows.map(textOf)).replace(/^(?:>>+|[-–—]) ?(?!.*[-–—] )/, '');
 

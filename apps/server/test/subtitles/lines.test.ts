@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { exportTrack, timedWordsOf } from '../../src/subtitles/correction';
+import { exportTrack } from '../../src/subtitles/correction';
 import { importCorrection, importSubtitles } from '../../src/subtitles/import';
 import { buildTrack } from '../../src/subtitles/track';
 import { englishOf, file, json3, linesOf, srt } from './files';
@@ -141,7 +141,7 @@ test('an exported track comes back with its corrections, its lines and its word 
   );
   const track = buildTrack('talk', drafts);
   const corrected = exportTrack(track).replace('red', 'read');
-  const { lines } = await importCorrection(file(corrected), timedWordsOf(track));
+  const { lines } = await importCorrection(file(corrected), track);
   expect(lines).toEqual(drafts.map((line) => ({ ...line, textEn: line.textEn.replace('red', 'read') })));
   expect(buildTrack('talk', lines)[1].words[1]).toEqual({
     text: 'read',
@@ -149,4 +149,13 @@ test('an exported track comes back with its corrections, its lines and its word 
     startMs: 2700,
     endMs: 3000,
   });
+});
+
+test('a translation that is only a name stays out of the English of a corrected track', async () => {
+  const drafts = [
+    { startMs: 0, endMs: 900, textEn: 'Good morning.', textZh: '早上好。' },
+    { startMs: 1000, endMs: 1900, textEn: 'Listen, Anna.', textZh: 'Anna.' },
+  ];
+  const track = buildTrack('talk', drafts);
+  expect((await importCorrection(file(exportTrack(track)), track)).lines).toEqual(drafts);
 });

@@ -8,7 +8,7 @@ import { readTrack } from '../../catalog/tracks';
 import type { Context } from '../../context';
 import type { App } from '../../http/app';
 import { ApiError, invalidField } from '../../http/errors';
-import { exportTrack, timedWordsOf } from '../../subtitles/correction';
+import { exportTrack } from '../../subtitles/correction';
 import { importCorrection } from '../../subtitles/import';
 import { translatorOf } from '../../translation/translator';
 import { findCandidate, moveCandidate } from '../candidates';
@@ -143,7 +143,7 @@ export function videoRoutes(app: App, context: Context): void {
         const { id, durationSec } = await videoAt(request.params.id);
         const file = await uploadedSubtitles(uploads.subtitles);
         if (!file) throw invalidField('subtitles', 'send the corrected file');
-        const { lines, dropped } = await importCorrection(file, timedWordsOf(await readTrack(db, id)));
+        const { lines, dropped } = await importCorrection(file, await readTrack(db, id));
         checkSubtitlesFit(lines, durationSec);
         const { subtitleRevision } = await reviseTrack(db, id, lines);
         return { revision: subtitleRevision, lineCount: lines.length, dropped };
