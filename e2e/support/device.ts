@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import type { Learner } from '../../apps/server/test/support/client';
 
 /** Writes values into the store that the web app keeps in IndexedDB. The app must not be running. */
 async function writeDeviceStore(page: Page, url: string, values: Record<string, string>) {
@@ -31,7 +32,7 @@ export function shown(page: Page, text: string | RegExp) {
 }
 
 /** Puts activity records on the account, by key: `{ 'active:2027-01-05': true }`. */
-export function giveActivity(learner, values: Record<string, unknown>) {
+export function giveActivity(learner: Learner, values: Record<string, unknown>) {
   const changes = Object.entries(values).map(([key, value]) => ({ key, value, stamp: Date.now() }));
   return learner.post('/activity/sync', { changes, digest: '' });
 }

@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import type { Learner } from '../../apps/server/test/support/client';
 import { openTab } from './device';
 
 /** The media element of the episode on screen. */
@@ -19,7 +20,7 @@ export function media(page: Page) {
   };
 }
 
-export async function listedVideos(learner) {
+export async function listedVideos(learner: Learner) {
   return (await learner.get('/videos?categoryId=entertainment')).body.items;
 }
 

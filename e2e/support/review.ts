@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
+import type { Learner } from '../../apps/server/test/support/client';
 import { shortMeaning } from '../../packages/core/src/review/meaning';
+import type { SubtitleLine } from '../../packages/core/src/wire/subtitles';
 import { media } from './player';
 
 export const DAY_MS = 86_400_000;
@@ -22,13 +24,13 @@ export async function choose(page: Page, label: string) {
   await press(page, 'Check');
 }
 
-export async function recordOnServer(learner, word: string) {
+export async function recordOnServer(learner: Learner, word: string) {
   const { body } = await learner.post('/vocab/sync', { changes: [] });
-  return body.changes.find((record) => record.word === word);
+  return body.changes.find((record: { word: string }) => record.word === word);
 }
 
 /** Pauses the Player on a line, and taps one of its words. */
-export async function tapWord(page: Page, line, text: string) {
+export async function tapWord(page: Page, line: SubtitleLine, text: string) {
   await media(page).expectPlaying();
   await press(page, 'Pause');
   await media(page).seek(line.startMs / 1000 + 0.1);
@@ -49,14 +51,14 @@ export async function reviewNextDay(page: Page, record: { word: string; gloss: s
 }
 
 /** The fields of an entry that was saved from a starter talk, for `giveBook`. */
-export async function octopusWord(learner, word: string, fields = {}) {
-  const { lines } = (await learner.get('/videos/octopus-arms/subtitles')).body;
-  const line = lines.slice(2).find(({ tokens }) => tokens.some(({ lemma }) => lemma === word));
+export async function octopusWord(learner: Learner, word: string, fields = {}) {
+  const { lines }: { lines: SubtitleLine[] } = (await learner.get('/videos/octopus-arms/subtitles')).body;
+  const line = lines.slice(2).find(({ tokens }) => tokens.some(({ lemma }) => lemma === word))!;
   const { gloss, phonetic, tags, forms } = (await learner.get(`/dictionary/${word}`)).body;
   const example = {
     en: line.textEn,
     zh: line.textZh ?? '例句的翻译',
-    form: line.tokens.find(({ lemma }) => lemma === word).text,
+    form: line.tokens.find(({ lemma }) => lemma === word)!.text,
     contentId: 'octopus-arms',
     contentType: 'video',
     startMs: line.startMs,

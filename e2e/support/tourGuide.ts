@@ -13,7 +13,7 @@ export type Guide = ReturnType<typeof createGuide>;
 export function createGuide(page: Page, language: Language, stop: (name: string) => Promise<void>) {
   /** Matches a text that starts with the string of this key, whatever its values. */
   function text(key: string): RegExp {
-    const [feature, ...path] = key.split('.');
+    const [feature = '', ...path] = key.split('.');
     const template: string = path.reduce((strings, name) => strings[name], features[feature][language]);
     return new RegExp(`^${template.replace(/[.*+?^$()|[\]\\]/g, '\\$&').replace(/{{\w+}}/g, '.+')}`);
   }

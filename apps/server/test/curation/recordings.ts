@@ -10,7 +10,7 @@ const timed = SENTENCES.join(' ')
   .map((word, index): [string, number] => [word.toLowerCase().replace('.', ''), 100 + index * WORD_MS]);
 
 export const CAPTIONS = {
-  english: srt([0, 1850, SENTENCES[0]], [1900, 3800, SENTENCES[1]]),
+  english: srt([0, 1850, SENTENCES[0]!], [1900, 3800, SENTENCES[1]!]),
   chinese: srt([0, 1850, '蜜蜂用舞蹈分享消息。'], [1900, 3800, '角度表示花在哪里。']),
   automatic: json3(3800, timed.slice(0, 6), timed.slice(6)),
 };

@@ -56,8 +56,9 @@ export async function startStandInPlatform() {
   async function split(recording: string) {
     const names = ['picture.mp4', 'sound.mka', 'cover.jpg'].map((name) => join(folder, name));
     const hasPicture = /\.mp4$/.test(recording);
-    await ffmpeg('-i', recording, '-vn', '-c', 'copy', names[1]);
-    if (hasPicture) await ffmpeg('-i', recording, '-an', '-c', 'copy', names[0], '-frames:v', '1', names[2]);
+    await ffmpeg('-i', recording, '-vn', '-c', 'copy', names[1]!);
+    if (hasPicture)
+      await ffmpeg('-i', recording, '-an', '-c', 'copy', names[0]!, '-frames:v', '1', names[2]!);
     const [picture, sound, cover] = await Promise.all(
       names.map((name, index) => (hasPicture || index === 1) && readFile(name)),
     );
@@ -83,7 +84,13 @@ export async function startStandInPlatform() {
       license: OPEN_LICENCE,
       thumbnail: cover ? serve(`/covers/${id}.jpg`, cover) : undefined,
       formats: [
-        { format_id: 'sound', ext: 'm4a', vcodec: 'none', acodec: 'mp4a', url: serve(`/sound/${id}`, sound) },
+        {
+          format_id: 'sound',
+          ext: 'm4a',
+          vcodec: 'none',
+          acodec: 'mp4a',
+          url: serve(`/sound/${id}`, sound as Buffer),
+        },
         picture && {
           format_id: 'picture',
           ext: 'mp4',
@@ -101,7 +108,7 @@ export async function startStandInPlatform() {
   }
 
   /** Lists videos by id, or by an entry with more fields. */
-  function channel(id: string, name: string, videos: (string | object)[]) {
+  function channel(id: string, name: string, videos: (string | { id: string })[]) {
     const entries = videos
       .map((video) => (typeof video === 'string' ? { id: video } : video))
       .map((entry) => ({

@@ -5,6 +5,7 @@ import { bareRecord } from '../vocabulary/support';
 export function createWriter({ token }: { token: string }) {
   const acknowledged: string[] = [];
   let written = 0;
+  let cursor: string | undefined;
   return {
     acknowledged,
     async save(url: string, count = 1, more = {}) {
@@ -12,11 +13,11 @@ export function createWriter({ token }: { token: string }) {
       const reply = await createClient(url, token).post('/vocab/sync', {
         changes,
         echo: false,
-        cursor: this.cursor,
+        cursor,
       });
       if (reply.status === 200) {
         acknowledged.push(...changes.map(({ word }) => word));
-        this.cursor = reply.body.cursor;
+        cursor = reply.body.cursor;
       }
       return reply;
     },

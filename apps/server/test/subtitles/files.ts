@@ -17,10 +17,10 @@ export function srt(...cues: [startMs: number, endMs: number, text: string][]): 
 export function json3(endMs: number, ...events: [string, number][][]): string {
   return JSON.stringify({
     events: events.map((words) => ({
-      tStartMs: words[0][1],
-      dDurationMs: endMs - words[0][1],
+      tStartMs: words[0]![1],
+      dDurationMs: endMs - words[0]![1],
       segs: words.map(([text, ms], index) =>
-        index === 0 ? { utf8: text } : { utf8: ` ${text}`, tOffsetMs: ms - words[0][1] },
+        index === 0 ? { utf8: text } : { utf8: ` ${text}`, tOffsetMs: ms - words[0]![1] },
       ),
     })),
   });

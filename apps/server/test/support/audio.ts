@@ -30,7 +30,7 @@ export function submission(content: unknown, files: Record<string, Buffer | stri
   const form = new FormData();
   form.set('content', JSON.stringify(content));
   for (const [field, bytes] of Object.entries(files)) {
-    if (bytes !== undefined) form.set(field, new Blob([bytes]), field);
+    if (bytes !== undefined) form.set(field, new Blob([Buffer.from(bytes)]), field);
   }
   return form;
 }

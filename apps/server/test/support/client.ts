@@ -50,3 +50,5 @@ export async function signIn(
   if (pro) await client.post('/billing/purchase', { planId: 'yearly' });
   return { ...client, email, token: session.token, user: session.user };
 }
+
+export type Learner = Awaited<ReturnType<typeof signIn>>;

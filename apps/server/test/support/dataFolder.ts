@@ -35,7 +35,7 @@ export async function createStorage({ embedded = !process.env.TEST_DATABASE_URL 
   }
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   await administer(`create database ${name}`);
-  const url = new URL(process.env.TEST_DATABASE_URL);
+  const url = new URL(String(process.env.TEST_DATABASE_URL));
   url.pathname = name;
   return {
     env: { DATA_DIR, DATABASE_URL: url.href },
