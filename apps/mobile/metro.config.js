@@ -7,6 +7,14 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// On the web axios resolves to its many source files. Its one-file build is smaller, and starts sooner.
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(
+    context,
+    platform === 'web' && name === 'axios' ? 'axios/dist/browser/axios.cjs' : name,
+    platform,
+  );
+
 // The address is compiled in, and Metro's cache would otherwise keep the one before it.
 config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
 
