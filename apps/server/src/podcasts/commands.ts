@@ -3,6 +3,7 @@ import type { Command } from 'commander';
 import { callEditorApi, editorCommand } from '../cli/editorApi';
 import { print } from '../cli/terminal';
 import { buildForm, readDocument } from '../publishing/editorFiles';
+import { parseOrExplain } from '../validation';
 
 interface Options {
   date: string;
@@ -17,7 +18,13 @@ export function addPodcastCommands(program: Command): void {
     .option('--audio-en <file>', 'a recording of the English dialogue')
     .option('--audio-zh <file>', 'a recording of the Chinese dialogue')
     .action(async (file: string, { date, audioEn, audioZh }: Options, command: Command) => {
-      const form = await buildForm({ ...((await readDocument(file)) as object), date }, { audioEn, audioZh });
+      const { podcastDraftSchema } = await import('@english-podcast/core/wire/podcasts');
+      const draft = parseOrExplain(
+        podcastDraftSchema,
+        { ...((await readDocument(file)) as object), date },
+        file,
+      );
+      const form = await buildForm(draft, { audioEn, audioZh });
       if (!audioEn && !audioZh) print('The server speaks the script now, which takes a few minutes.');
       const { title } = await callEditorApi<PodcastEpisode>(command, 'POST', '/editor/podcasts', form);
       print(`Published "${title}" for ${date}.`);
