@@ -3,7 +3,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { fetchVideosById } from '../services/catalog';
-import { findListedVideo, type ListedVideo, VIDEO_LISTS_KEY } from '../services/videoCache';
+import { type ListedVideo, listedVideos, VIDEO_LISTS_KEY } from '../services/videoCache';
 import { getPreference, useActivity } from '../stores/activity';
 
 async function fetchShelf(shelf: Shelf) {
@@ -26,18 +26,18 @@ export function useShelf(shelf: Shelf) {
   });
   const { data, refetch } = query;
 
-  const unaskedIds = data ? ids.filter((id) => !data.askedIds.includes(id)).join() : '';
+  const asked = useMemo(() => new Set(data?.askedIds), [data]);
+  const unaskedIds = data ? ids.filter((id) => !asked.has(id)).join() : '';
   useEffect(() => {
     if (unaskedIds) void refetch();
   }, [unaskedIds, refetch]);
 
   const videos = useMemo(() => {
-    const fetched = new Map(data?.pages[0]?.items.map((video) => [video.id, video]));
-    const found = ids.flatMap(
-      (id) => (data?.askedIds.includes(id) ? fetched.get(id) : findListedVideo(client, id)) ?? [],
-    );
+    const newcomers = listedVideos(client).filter(({ id }) => !asked.has(id));
+    const known = new Map([...newcomers, ...(data?.pages[0]?.items ?? [])].map((video) => [video.id, video]));
+    const found = ids.flatMap((id) => known.get(id) ?? []);
     return data || found.length > 0 || ids.length === 0 ? found : undefined;
-  }, [client, data, ids]);
+  }, [asked, client, data, ids]);
 
   return { query, videos };
 }

@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { isRemoved } from '../lib/api';
 import { fetchVideo } from '../services/catalog';
-import { CATALOG_KEY, findListedVideo, markUnavailable } from '../services/videoCache';
+import { CATALOG_KEY, listedVideos, markUnavailable } from '../services/videoCache';
 import { getPreference } from '../stores/activity';
 
 /** Answers at once from any list that holds the video, then asks whether it is still there. */
@@ -14,7 +14,7 @@ export function useVideo(videoId: string) {
         if (isRemoved(error)) markUnavailable(client, videoId);
         throw error;
       }),
-    initialData: () => findListedVideo(client, videoId),
+    initialData: () => listedVideos(client).find(({ id }) => id === videoId),
     staleTime: 0,
     meta: { keep: false },
   });

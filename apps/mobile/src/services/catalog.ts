@@ -37,10 +37,10 @@ export async function fetchVideoPage(
 
 /** Videos that are no longer available are left out. */
 export async function fetchVideosById(ids: string[], learnerLevel: LearnerLevel): Promise<VideoItem[]> {
-  const videos: VideoItem[] = [];
-  for (let start = 0; start < ids.length; start += MAX_PAGE_VIDEOS) {
-    const params = { ids: ids.slice(start, start + MAX_PAGE_VIDEOS).join(), ...viewerParams(learnerLevel) };
-    videos.push(...(await api.get<List<VideoItem>>('/videos', { params })).data.items);
-  }
-  return videos;
+  const pages = Array.from({ length: Math.ceil(ids.length / MAX_PAGE_VIDEOS) }, async (_, page) => {
+    const onPage = ids.slice(page * MAX_PAGE_VIDEOS, (page + 1) * MAX_PAGE_VIDEOS);
+    const params = { ids: onPage.join(), ...viewerParams(learnerLevel) };
+    return (await api.get<List<VideoItem>>('/videos', { params })).data.items;
+  });
+  return (await Promise.all(pages)).flat();
 }

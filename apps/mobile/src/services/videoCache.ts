@@ -13,12 +13,11 @@ export interface VideoPages {
   pages: { items: ListedVideo[] }[];
 }
 
-export function findListedVideo(client: QueryClient, id: string): ListedVideo | undefined {
+export function listedVideos(client: QueryClient): ListedVideo[] {
   return client
     .getQueriesData<VideoPages>({ queryKey: VIDEO_LISTS_KEY })
     .flatMap(([, list]) => list?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find((video) => video.id === id);
+    .flatMap((page) => page.items);
 }
 
 export function markUnavailable(client: QueryClient, id: string): void {

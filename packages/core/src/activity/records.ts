@@ -44,13 +44,29 @@ export function valueOf<Kind extends ActivityKind>(records: ActivityRecords, kin
   return records[recordKey(kind, id)]?.value as ActivityValues[Kind] | undefined;
 }
 
+type OfKind<Kind extends ActivityKind> = readonly { id: string; value: ActivityValues[Kind] }[];
+
+/** Records are replaced and never changed, and every row of a list asks for the same ones. */
+const knownKinds = new WeakMap<
+  ActivityRecords,
+  { all: ActivityRecord[]; kinds: Map<ActivityKind, unknown> }
+>();
+
 /** The records of one kind, latest first. */
-export function recordsOfKind<Kind extends ActivityKind>(records: ActivityRecords, kind: Kind) {
-  const prefix = recordKey(kind, '');
-  return Object.values(records)
-    .filter(({ key }) => key.startsWith(prefix))
-    .sort((a, b) => b.stamp - a.stamp)
-    .map(({ key, value }) => ({ id: key.slice(prefix.length), value: value as ActivityValues[Kind] }));
+export function recordsOfKind<Kind extends ActivityKind>(records: ActivityRecords, kind: Kind): OfKind<Kind> {
+  const known = knownKinds.get(records) ?? { all: Object.values(records), kinds: new Map() };
+  knownKinds.set(records, known);
+  if (!known.kinds.has(kind)) {
+    const prefix = recordKey(kind, '');
+    const latestFirst = known.all
+      .filter(({ key }) => key.startsWith(prefix))
+      .sort((a, b) => b.stamp - a.stamp);
+    known.kinds.set(
+      kind,
+      latestFirst.map(({ key, value }) => ({ id: key.slice(prefix.length), value })),
+    );
+  }
+  return known.kinds.get(kind) as OfKind<Kind>;
 }
 
 export function preferenceOf<Name extends keyof Preferences>(records: ActivityRecords, name: Name) {

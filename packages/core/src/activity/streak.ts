@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { shiftDate } from '../calendar';
 import { type ActivityRecords, recordsOfKind } from './records';
 
@@ -20,8 +21,12 @@ export function streakOf(records: ActivityRecords, today: string): Streak {
     .sort();
   const streak: Streak = { current: 0, longest: 0, lastActiveDate: null };
   let run = 0;
+  let lastMidnight = NaN;
   for (const date of dates) {
-    run = streak.lastActiveDate === shiftDate(date, -1) ? run + 1 : 1;
+    // A date alone is read as UTC, where all days are equally long.
+    const midnight = Date.parse(date);
+    run = midnight - lastMidnight === millisecondsInDay ? run + 1 : 1;
+    lastMidnight = midnight;
     streak.longest = Math.max(streak.longest, run);
     streak.lastActiveDate = date;
     if (date >= yesterday) streak.current = Math.max(streak.current, run);
