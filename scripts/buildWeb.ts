@@ -1,8 +1,9 @@
-import { readdir, readFile, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { readFile, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { expo } from './expo';
+import { filesIn } from './web/filesIn';
+import { trimIconFont } from './web/trimIconFont';
 
 const output = 'apps/mobile/dist';
 
@@ -19,9 +20,6 @@ async function compress(file: string): Promise<void> {
 
 // The web app calls the server that serves it, whatever address a phone build is given.
 await expo(['export', '--platform', 'web'], { EXPO_PUBLIC_API_URL: '', EXPO_NO_DOTENV: '1' });
-const files = await readdir(output, { recursive: true });
-for (const file of files.filter((name) => /index-\w+\.js$/.test(name)))
-  await compileOnLoad(join(output, file));
-await Promise.all(
-  files.filter((file) => /\.(js|ttf)$/.test(file)).map((file) => compress(join(output, file))),
-);
+await trimIconFont(output);
+await Promise.all((await filesIn(output, /index-\w+\.js$/)).map(compileOnLoad));
+await Promise.all((await filesIn(output, /\.(js|ttf)$/)).map(compress));
