@@ -3,15 +3,16 @@ import { streakOf } from '@english-podcast/core/activity/streak';
 import { useMemo } from 'react';
 import { useActivity } from '../stores/activity';
 import { useVocabulary } from '../stores/vocabulary';
+import { useAsLastSeen } from './useAsLastSeen';
 import { useBookCounts } from './useBook';
 import { useToday } from './useToday';
 
 /** The learner's figures. One is undefined while a zero could only mean that this device has yet to sync. */
 export function useAchievements() {
   const today = useToday();
-  const records = useActivity((activity) => activity.records);
+  const records = useAsLastSeen(useActivity((activity) => activity.records));
   const hasSynced = useVocabulary((vocabulary) => vocabulary.hasSynced);
-  const counts = useBookCounts();
+  const counts = useAsLastSeen(useBookCounts());
 
   return useMemo(() => {
     const streak = streakOf(records, today);

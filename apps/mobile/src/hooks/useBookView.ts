@@ -20,7 +20,7 @@ export function useBookView(words: readonly VocabEntry[], now: number) {
   const entries = useMemo(() => searchEntries(filtered, query), [filtered, query]);
   return {
     entries,
-    prepareSearch: () => prepareSearch(words),
+    prepareSearch: () => void prepareSearch(filtered),
     query,
     setQuery,
     order,

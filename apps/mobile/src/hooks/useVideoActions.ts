@@ -2,7 +2,12 @@ import type { VideoItem } from '@english-podcast/core/wire/catalog';
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
+import { getIsPro } from '../stores/entitlement';
 import { prefetchPlaybackUrl } from './usePlaybackUrl';
+import { subtitlesQuery } from './useSubtitles';
+
+/** A finger that starts a scroll has mostly moved on by then, and so fetches nothing. A browser's own default. */
+export const PREPARE_AFTER_MS = 50;
 
 export interface VideoActions {
   /** For a finger that has come down on a video, and may go on to play it. */
@@ -18,7 +23,10 @@ export function useVideoActions() {
   const [video, setVideo] = useState<VideoItem>();
   const actions = useMemo(
     (): VideoActions => ({
-      prepare: ({ id }) => prefetchPlaybackUrl(client, id),
+      prepare({ id }) {
+        prefetchPlaybackUrl(client, id);
+        void client.prefetchQuery(subtitlesQuery(id, getIsPro()));
+      },
       play({ id }, startMs) {
         setVideo(undefined);
         navigation.navigate('Player', { videoId: id, startMs });

@@ -6,6 +6,9 @@ import type { laterScreens } from './laterScreens';
 
 type LaterScreens = typeof laterScreens;
 
+/** Leaves the book time to be read first. */
+const WARM_UP_AFTER_MS = 500;
+
 const useLaterScreens = create<{ screens?: LaterScreens; error?: unknown }>(() => ({}));
 
 /** On the web, all screens but the first ones are a second download, so that Home does not wait for them. */
@@ -13,7 +16,10 @@ export function loadLaterScreens(): void {
   if (useLaterScreens.getState().screens) return;
   useLaterScreens.setState({ error: undefined });
   import('./laterScreens').then(
-    (module) => useLaterScreens.setState({ screens: module.laterScreens }),
+    (module) => {
+      useLaterScreens.setState({ screens: module.laterScreens });
+      setTimeout(module.warmUp, WARM_UP_AFTER_MS);
+    },
     (error: unknown) => useLaterScreens.setState({ error }),
   );
 }

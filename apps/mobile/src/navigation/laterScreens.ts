@@ -1,3 +1,5 @@
+import { FlashList } from '@shopify/flash-list';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { StreakFlame } from '../components/home/StreakFlame';
 import { BookScreen } from '../screens/BookScreen';
 import { CountriesScreen } from '../screens/CountriesScreen';
@@ -45,3 +47,8 @@ export const laterScreens = {
   // Not a screen, but it needs Reanimated, which is too large for the first download.
   StreakFlame: () => StreakFlame,
 };
+
+/** Runs the libraries that the lists need, which would otherwise hold up the first of them to be opened. */
+export function warmUp(): unknown[] {
+  return [FlashList, GestureDetector, Gesture.Pan()];
+}

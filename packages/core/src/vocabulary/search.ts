@@ -60,24 +60,24 @@ function patternFor(key: string): string {
   });
 }
 
-/** An entry's fields, one to a line. Entries never change in place, so these are joined once. */
-const searchTexts = new WeakMap<VocabEntry, { spellings: string; texts: string }>();
-
-function searchTextOf(entry: VocabEntry) {
-  const known = searchTexts.get(entry);
-  if (known) return known;
-  const { word, forms, examples, gloss, note } = entry;
-  const joined = {
-    spellings: [word, ...forms, ...examples.map(({ form }) => form)].join('\n'),
-    texts: [word, gloss, note].join('\n'),
-  };
-  searchTexts.set(entry, joined);
-  return joined;
+/** Each entry's fields, one to a line. Reading them from the entries at each keystroke is several times slower. */
+interface SearchTexts {
+  spellings: string[];
+  texts: string[];
 }
 
-/** Does ahead of time the work that would otherwise slow the first search. */
-export function prepareSearch(entries: readonly VocabEntry[]): void {
-  entries.forEach(searchTextOf);
+const searchTexts = new WeakMap<readonly VocabEntry[], SearchTexts>();
+
+/** Call it ahead of the first search of these entries, which it would otherwise slow. */
+export function prepareSearch(entries: readonly VocabEntry[]): SearchTexts {
+  const prepared = searchTexts.get(entries) ?? {
+    spellings: entries.map(({ word, forms, examples }) =>
+      [word, ...forms, ...examples.map(({ form }) => form)].join('\n'),
+    ),
+    texts: entries.map(({ word, gloss, note }) => [word, gloss, note].join('\n')),
+  };
+  searchTexts.set(entries, prepared);
+  return prepared;
 }
 
 /** Finds by word, form, Chinese and note: exact words first, then those that start so, then the rest. */
@@ -91,10 +91,11 @@ export function searchEntries(entries: readonly VocabEntry[], query: string): re
   const exact: VocabEntry[] = [];
   const starting: VocabEntry[] = [];
   const others: VocabEntry[] = [];
-  for (const entry of entries) {
-    const { spellings, texts } = searchTextOf(entry);
-    if (atStart.test(spellings)) (whole.test(spellings) ? exact : starting).push(entry);
-    else if (anywhere.test(texts)) others.push(entry);
-  }
+  const { spellings, texts } = prepareSearch(entries);
+  entries.forEach((entry, index) => {
+    const spelt = spellings[index] ?? '';
+    if (atStart.test(spelt)) (whole.test(spelt) ? exact : starting).push(entry);
+    else if (anywhere.test(texts[index] ?? '')) others.push(entry);
+  });
   return [...exact, ...starting, ...others];
 }

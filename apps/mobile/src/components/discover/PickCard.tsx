@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../hooks/useLanguage';
-import type { VideoActions } from '../../hooks/useVideoActions';
+import { PREPARE_AFTER_MS, type VideoActions } from '../../hooks/useVideoActions';
 import { colors, radius, space } from '../../lib/theme';
 import type { ListedVideo } from '../../services/videoCache';
 import { Card } from '../ui/Card';
@@ -29,6 +29,7 @@ export const PickCard = memo(function PickCard({ video, actions, width }: Props)
     <Card testID="video-pick" style={[styles.card, { width }]}>
       <Touchable
         disabled={video.isUnavailable}
+        unstable_pressDelay={PREPARE_AFTER_MS}
         onPressIn={() => actions.prepare(video)}
         onPress={() => actions.play(video)}
         style={styles.grow}

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { VideoActions } from '../../hooks/useVideoActions';
+import { PREPARE_AFTER_MS, type VideoActions } from '../../hooks/useVideoActions';
 import { colors, radius, space } from '../../lib/theme';
 import type { ListedVideo } from '../../services/videoCache';
 import { Beside } from '../ui/Beside';
@@ -30,6 +30,7 @@ export const VideoRow = memo(function VideoRow({ video, actions, reason, t }: Pr
       <View>
         <Touchable
           disabled={isUnavailable}
+          unstable_pressDelay={PREPARE_AFTER_MS}
           onPressIn={() => actions.prepare(video)}
           onPress={() => actions.play(video)}
           style={styles.body}
