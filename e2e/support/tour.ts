@@ -84,6 +84,7 @@ export async function tourAsNewcomer(guide: Guide, readCode: () => Promise<strin
   await stop('paywall', button('paywall.buy.yearly'));
   await press('paywall.buy.yearly');
   await stop('podcast with toast', shown('paywall.unlocked'));
+  await shown('paywall.unlocked').waitFor({ state: 'hidden' });
   await back();
   await tourOffline(guide);
 }
@@ -163,7 +164,7 @@ export async function tourVocabulary(guide: Guide) {
   await stop('add word', page.getByRole('dialog').getByText(/adj\./));
   await press('book.add.submit');
   await stop('book with toast', button('common.undo'));
-  await press('common.undo');
+  await button('common.undo').waitFor({ state: 'hidden' });
   await press('book.openMemory');
   await stop('memory', shown('memory.forecast.title'));
   await back();

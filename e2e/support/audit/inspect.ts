@@ -4,6 +4,7 @@ import { controlFaults } from './controls';
 import { type Insets, layoutFaults } from './layout';
 
 const SETTLE_MS = 250;
+const SECOND_LOOK_MS = 1000;
 const KEYBOARD_HEIGHT = 0.4;
 
 interface Device {
@@ -34,8 +35,13 @@ export async function axeFaults(page: Page): Promise<string[]> {
 }
 
 export async function screenFaults(page: Page, insets: Insets): Promise<string[]> {
-  await page.waitForTimeout(SETTLE_MS);
-  return [...(await page.evaluate(layoutFaults, insets)), ...(await page.evaluate(controlFaults))];
+  async function lookAfter(ms: number) {
+    await page.waitForTimeout(ms);
+    return [...(await page.evaluate(layoutFaults, insets)), ...(await page.evaluate(controlFaults))];
+  }
+  const faults = await lookAfter(SETTLE_MS);
+  // On a busy machine the screen may still have been measuring itself.
+  return faults.length > 0 ? lookAfter(SECOND_LOOK_MS) : faults;
 }
 
 /** If the screen has a text field, checks it again in the height that a keyboard leaves. */

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -21,6 +22,7 @@ import type { ScreenProps } from '../navigation/routes';
 
 function Player({ videoId, startMs }: ScreenProps<'Player'>['route']['params']) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const language = useLanguage();
   const details = useVideo(videoId);
   const subtitles = useSubtitles(videoId);
@@ -30,9 +32,14 @@ function Player({ videoId, startMs }: ScreenProps<'Player'>['route']['params']) 
   const title = video?.title ?? t('player.title');
 
   if (isRemoved(sourceError)) {
+    const onPress = () => navigation.navigate('Tabs', { screen: 'Discover' }, { pop: true });
     return (
       <Screen title={title}>
-        <EmptyState icon="videocam-off-outline" title={t('discover.video.unavailable')} />
+        <EmptyState
+          icon="videocam-off-outline"
+          title={t('discover.video.unavailable')}
+          action={{ label: t('discover.mine.browse'), onPress }}
+        />
       </Screen>
     );
   }

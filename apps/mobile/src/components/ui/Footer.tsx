@@ -15,8 +15,8 @@ interface Props {
 export function Footer({ inContent, children }: Props) {
   const { bottom } = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const [height, setHeight] = useState(0);
-  useEffect(() => (isFocused ? keepToastsAbove(height) : undefined), [isFocused, height]);
+  const [height, setHeight] = useState<number>();
+  useEffect(() => (isFocused && height ? keepToastsAbove(height) : undefined), [isFocused, height]);
   return (
     <Bar
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
