@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ui/ErrorBoundary';
 import { loadIconFont } from './components/ui/Icon';
@@ -15,6 +15,8 @@ import { restoreSession, useAccount } from './stores/account';
 import { listenForReminderTaps } from './stores/reminder';
 
 void startCrashReports();
+// A browser opens its store while the rest starts. A phone can run this file with no screen, so it waits for one.
+if (Platform.OS === 'web') void restoreSession();
 loadIconFont();
 startI18n();
 trackConnection();
