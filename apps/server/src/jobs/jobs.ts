@@ -1,8 +1,9 @@
+import { setMaxListeners } from 'node:events';
 import type PgBoss from 'pg-boss';
 import { v5 as uuidFrom } from 'uuid';
 import type { Context } from '../context';
 import type { Connection } from '../db/database';
-import { rootCause } from '../log';
+import { work } from './worker';
 
 export interface Job {
   name: string;
@@ -45,29 +46,15 @@ async function openQueue(connection: Connection, jobs: Job[], context: Context):
 /** The queue opens in the background, so that it does not hold up the first request. */
 export function createJobs(connection: Connection, jobs: Job[], getContext: () => Context) {
   const stopping = new AbortController();
-  const running = new Set<Promise<void>>();
+  // Every worker and every running job listens to it.
+  setMaxListeners(0, stopping.signal);
+  let workers: Promise<void>[] = [];
   let opening: Promise<PgBoss> | undefined;
   let dailyCheck: NodeJS.Timeout | undefined;
 
-  async function run(job: Job, data: unknown): Promise<void> {
-    const context = getContext();
-    const work = job.run(context, data, stopping.signal);
-    running.add(work);
-    try {
-      await work;
-    } catch (err) {
-      if (!stopping.signal.aborted) context.log.error({ err }, `The job ${job.name} failed`);
-      throw new Error(rootCause(err).message);
-    } finally {
-      running.delete(work);
-    }
-  }
-
   async function openAndWork(): Promise<PgBoss> {
     const boss = await openQueue(connection, jobs, getContext());
-    for (const job of jobs) {
-      await boss.work(job.name, { pollingIntervalSeconds: 1 }, ([queued]) => run(job, queued?.data));
-    }
+    workers = jobs.map((job) => work(boss, job, getContext(), stopping.signal));
     return boss;
   }
 
@@ -77,9 +64,8 @@ export function createJobs(connection: Connection, jobs: Job[], getContext: () =
       throw error;
     });
     const expireInSeconds = jobs.find((job) => job.name === name)?.timeoutSeconds ?? DEFAULT_TIMEOUT_SECONDS;
-    await (
-      await opening
-    ).send(name, data, { id, expireInSeconds, retryLimit: 3, retryDelay: 60, retryBackoff: true });
+    const boss = await opening;
+    await boss.send(name, data, { id, expireInSeconds, retryLimit: 3, retryDelay: 60, retryBackoff: true });
   }
 
   async function sendDaily(): Promise<void> {
@@ -104,7 +90,7 @@ export function createJobs(connection: Connection, jobs: Job[], getContext: () =
       clearInterval(dailyCheck);
       stopping.abort();
       const boss = await opening?.catch(() => undefined);
-      await Promise.allSettled(running);
+      await Promise.all(workers);
       await boss?.stop({ graceful: false });
     },
   };
