@@ -5,12 +5,15 @@ import { entitlementOf } from '../billing/entitlements';
 import type { Context } from '../context';
 import { preparedOnce } from '../db/prepared';
 import { newSecret, sha256 } from '../secrets';
+import { vocabBooks } from '../vocabulary/tables';
 import { sessions, users } from './tables';
 
 export interface Learner {
   id: string;
   isPro: boolean;
   proUntil: Date | null;
+  /** Null for an empty book. It comes with the session, which saves every list a round trip. */
+  bookVersion: number | null;
 }
 
 type Identity = Pick<typeof users.$inferInsert, 'authSubject' | 'displayName' | 'appleRefreshToken'>;
@@ -47,9 +50,10 @@ export async function openSession(context: Context, identity: Identity): Promise
 
 const learnerByToken = preparedOnce((db) =>
   db
-    .select({ id: users.id, proUntil: users.proUntil })
+    .select({ id: users.id, proUntil: users.proUntil, bookVersion: vocabBooks.version })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
+    .leftJoin(vocabBooks, eq(vocabBooks.userId, users.id))
     .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
     .prepare('learner_by_token'),
 );

@@ -17,7 +17,7 @@ export type VideoVersion = Pick<VideoRow, 'id' | 'version'>;
 /** All of a list item that is the same for every learner. */
 interface Card {
   version: number;
-  facts: Omit<VideoItem, 'thumbnailUrl' | 'forMe' | 'hit'>;
+  facts: Omit<VideoItem, 'thumbnailUrl' | 'forMe' | 'hit'> & Record<'thumbnailUrl' | 'forMe', undefined>;
   thumbnailKey: string;
   profile: Int32Array;
 }
@@ -61,6 +61,9 @@ function factsOf(video: VideoRow): Card['facts'] {
     subtitleRevision: video.subtitleRevision,
     isStarter: video.isStarter,
     zhByMachine: video.zhByMachine,
+    // Filled for each request. V8 overwrites a copy's fields faster than it adds them.
+    thumbnailUrl: undefined,
+    forMe: undefined,
   };
 }
 
@@ -86,9 +89,8 @@ export async function itemsFor(
   const cards = await cardsOf(db, wanted);
   const labelsOf = labellerFor(viewer);
   return cards.map(({ facts, thumbnailKey, profile }) => ({
+    ...facts,
     thumbnailUrl: media.url(thumbnailKey),
     forMe: labelsOf(profile),
-    // Last, since V8 is slow to add fields to a copy.
-    ...facts,
   }));
 }

@@ -1,9 +1,10 @@
 import { KNOWN_FROM_STAGE } from '@english-podcast/core/catalog/fit';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
+import type { Learner } from '../accounts/sessions';
 import type { Database } from '../db/database';
 import { preparedOnce } from '../db/prepared';
-import { vocabBooks, vocabEntries } from '../vocabulary/tables';
+import { vocabEntries } from '../vocabulary/tables';
 import { BookIndex, type SavedWord } from './bookIndex';
 import { wordHash } from './wordHash';
 
@@ -25,14 +26,6 @@ const cacheOf = preparedOnce(
     }),
 );
 
-const bookVersion = preparedOnce((db) =>
-  db
-    .select({ version: vocabBooks.version })
-    .from(vocabBooks)
-    .where(eq(vocabBooks.userId, sql.placeholder('userId')))
-    .prepare('book_version'),
-);
-
 async function catchUp(db: Database, userId: string, cached: CachedBook): Promise<CachedBook['byEntryId']> {
   const { id, word, stage, dueAt, deleted, known } = vocabEntries;
   const changed = await db
@@ -51,14 +44,13 @@ async function catchUp(db: Database, userId: string, cached: CachedBook): Promis
   return entries;
 }
 
-/** Costs one small query while the book is unchanged, and then reads only the entries that changed. */
-export async function knowledgeOf(db: Database, userId: string): Promise<BookIndex> {
-  const [book] = await bookVersion(db).execute({ userId });
-  if (!book) return EMPTY.words;
+/** Costs no query while the book is unchanged, and then reads only the entries that changed. */
+export async function knowledgeOf(db: Database, { id: userId, bookVersion }: Learner): Promise<BookIndex> {
+  if (bookVersion === null) return EMPTY.words;
   const cached = cacheOf(db).get(userId) ?? EMPTY;
-  if (cached.version === book.version) return cached.words;
-  const byEntryId = await catchUp(db, userId, cached.version < book.version ? cached : EMPTY);
+  if (cached.version === bookVersion) return cached.words;
+  const byEntryId = await catchUp(db, userId, cached.version < bookVersion ? cached : EMPTY);
   const words = new BookIndex([...byEntryId.values()]);
-  cacheOf(db).set(userId, { version: book.version, byEntryId, words });
+  cacheOf(db).set(userId, { version: bookVersion, byEntryId, words });
   return words;
 }

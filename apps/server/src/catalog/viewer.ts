@@ -19,6 +19,6 @@ export async function viewerOf({ db, now }: Context, learner: Learner, query: Vi
     ...learner,
     level: query.learnerLevel ?? (await readPreference(db, learner.id, 'level')),
     dueBefore: query.dueBefore ? Date.parse(query.dueBefore) : dueCutoff(now().getTime()),
-    book: await knowledgeOf(db, learner.id),
+    book: await knowledgeOf(db, learner),
   };
 }
