@@ -14,7 +14,7 @@ const sync = async (changes: object[], cursor?: string) =>
   (await learner.post('/vocab/sync', { changes, cursor })).body;
 const minutesAgo = (minutes: number) => new Date(Date.now() - minutes * 60_000).toISOString();
 
-test('a record with only the spec’s fields comes back as it was sent, under any uuid', async () => {
+test('a record with only the basic fields comes back as it was sent, under any uuid', async () => {
   const record = bareRecord('Choosing', {
     id: '00000000-0000-0000-0000-00000000002a',
     note: 'a\nb\0 \\ \ud83d "c"',

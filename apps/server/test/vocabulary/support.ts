@@ -21,7 +21,7 @@ export function losingReply(phone: Phone): Phone['transport'] {
   };
 }
 
-/** A record with the spec's fields only. */
+/** A record with the basic fields only. */
 export function bareRecord(word: string, more = {}) {
   const now = new Date().toISOString();
   return {

@@ -9,7 +9,7 @@ export type WordSource = (typeof WORD_SOURCES)[number];
 export const PARTS = ['gloss', 'note', 'schedule', 'deletion'] as const;
 export type Part = (typeof PARTS)[number];
 
-/** When each part last changed; `entry` is the last change of any kind, the spec's `updatedAt`. */
+/** When each part last changed; `entry` is the last change of any kind, a record's `updatedAt`. */
 export type Stamps = Record<Part | 'entry', number>;
 
 /** Carried by a new entry's defaults, so that they lose to anything done on another phone. */

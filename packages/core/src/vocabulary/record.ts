@@ -8,7 +8,7 @@ function readTime(iso: string): number {
   return Math.min(Math.max(Date.parse(iso), 0), LATEST_TIME);
 }
 
-/** An entry as it travels: the spec's fields, with the newest example as its sentence, and then ours. */
+/** An entry as it travels: the basic fields, with the newest example as its sentence, and then ours. */
 export function toRecord(entry: VocabEntry): VocabRecord {
   const example = entry.examples.at(-1);
   return {

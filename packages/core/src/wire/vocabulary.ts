@@ -27,7 +27,7 @@ export const reviewSchema = z.object({
   undone: z.literal(true).optional(),
 });
 
-/** The spec's VocabEntry with `updatedAt`, and then what the app adds to it, all of which is optional. */
+/** The basic fields that any client sends, and then what the app adds to it, all of which is optional. */
 export const vocabRecordSchema = z.object({
   id: z.guid(),
   word: shortText.regex(/\S/, 'A word cannot be blank'),
