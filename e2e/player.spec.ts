@@ -84,7 +84,7 @@ test('the controls skip, step and repeat lines, and change speed and subtitles',
   await page.getByRole('radio', { name: '1.5×' }).click();
   await page.getByRole('switch', { name: 'Repeat line' }).click();
   await press(page, 'Play');
-  expect(await media(page).rate()).toBe(1.5);
+  await expect.poll(media(page).rate).toBe(1.5);
   await page.waitForTimeout(lines[4].endMs - lines[4].startMs);
   expect((await media(page).time()) * 1000).toBeLessThan(lines[4].endMs + 300);
   await media(page).expectPlaying();
