@@ -51,51 +51,55 @@ export function sortEntries(entries: readonly VocabEntry[], order: BookOrder): V
     .map(({ entry }) => entry);
 }
 
-/** Matches the text in any case, with either apostrophe, and with Chinese punctuation in either width. */
-function patternFor(key: string): string {
-  return key.replace(/[^a-z0-9 ]/g, (character) => {
-    const code = character.charCodeAt(0);
-    if (character === "'") return "['’]";
-    return code > 32 && code < 127 ? `[\\${character}${String.fromCharCode(code + 0xfee0)}]` : character;
-  });
+/** Control characters, which no one types: one stands on each side of a spelling, the other before any other field. */
+const EDGE = '\u0001';
+const FIELD = '\u0002';
+
+/** A list's folded fields as one text, which is scanned many times faster than its entries one by one. */
+interface SearchIndex {
+  text: string;
+  /** Where each entry's part of the text ends. */
+  ends: number[];
 }
 
-/** Each entry's fields, one to a line. Reading them from the entries at each keystroke is several times slower. */
-interface SearchTexts {
-  spellings: string[];
-  texts: string[];
+const indexes = new WeakMap<readonly VocabEntry[], SearchIndex>();
+
+function searchTextOf({ word, forms, examples, gloss, note }: VocabEntry): string {
+  const spellings = [word, ...forms, ...examples.map(({ form }) => form)].join(EDGE);
+  return wordKey([EDGE + spellings + EDGE, word, gloss, note].join(FIELD));
 }
 
-const searchTexts = new WeakMap<readonly VocabEntry[], SearchTexts>();
+function indexOf(entries: readonly VocabEntry[]): SearchIndex {
+  const texts = entries.map(searchTextOf);
+  let end = 0;
+  return { text: texts.join(''), ends: texts.map(({ length }) => (end += length)) };
+}
 
 /** Call it ahead of the first search of these entries, which it would otherwise slow. */
-export function prepareSearch(entries: readonly VocabEntry[]): SearchTexts {
-  const prepared = searchTexts.get(entries) ?? {
-    spellings: entries.map(({ word, forms, examples }) =>
-      [word, ...forms, ...examples.map(({ form }) => form)].join('\n'),
-    ),
-    texts: entries.map(({ word, gloss, note }) => [word, gloss, note].join('\n')),
-  };
-  searchTexts.set(entries, prepared);
-  return prepared;
+export function prepareSearch(entries: readonly VocabEntry[]): SearchIndex {
+  const index = indexes.get(entries) ?? indexOf(entries);
+  indexes.set(entries, index);
+  return index;
 }
 
 /** Finds by word, form, Chinese and note: exact words first, then those that start so, then the rest. */
 export function searchEntries(entries: readonly VocabEntry[], query: string): readonly VocabEntry[] {
-  const pattern = patternFor(wordKey(query));
-  if (pattern === '') return entries;
-  const anywhere = new RegExp(pattern, 'i');
-  const atStart = new RegExp(`^${pattern}`, 'im');
-  const whole = new RegExp(`^${pattern}$`, 'im');
+  const key = wordKey(query);
+  if (key === '') return entries;
+  const start = EDGE + key;
+  const whole = start + EDGE;
 
   const exact: VocabEntry[] = [];
   const starting: VocabEntry[] = [];
   const others: VocabEntry[] = [];
-  const { spellings, texts } = prepareSearch(entries);
-  entries.forEach((entry, index) => {
-    const spelt = spellings[index] ?? '';
-    if (atStart.test(spelt)) (whole.test(spelt) ? exact : starting).push(entry);
-    else if (anywhere.test(texts[index] ?? '')) others.push(entry);
-  });
-  return [...exact, ...starting, ...others];
+  const { text, ends } = prepareSearch(entries);
+  let place = 0;
+  for (let found = text.indexOf(key); found >= 0; found = text.indexOf(key, ends[place])) {
+    while (ends[place]! <= found) place++;
+    const entry = entries[place]!;
+    const own = text.slice(ends[place - 1], ends[place]);
+    if (own.includes(start)) (own.includes(whole) ? exact : starting).push(entry);
+    else if (own.includes(key, own.indexOf(FIELD))) others.push(entry);
+  }
+  return exact.concat(starting, others);
 }

@@ -46,6 +46,24 @@ test('any part of a note finds it', () => {
   fc.assert(property, { seed: 4, numRuns: 500 });
 });
 
+test('a search finds what a look at each field of each entry finds, and nothing that spans two', () => {
+  const base = phone.entry('persist');
+  const text = fc.string({ unit: fc.constantFrom('a', 'b', '坚'), minLength: 1, maxLength: 4 });
+  const entry = fc.record({ word: text, forms: fc.array(text, { maxLength: 2 }), gloss: text, note: text });
+  const property = fc.property(fc.array(entry), text, (fields, query) => {
+    const entries = fields.map((own) => ({ ...base, ...own, examples: [] }));
+    const rankOf = ({ word, forms, gloss, note }: (typeof entries)[number]) =>
+      [
+        [word, ...forms].includes(query),
+        [word, ...forms].some((spelling) => spelling.startsWith(query)),
+        [word, gloss, note].some((field) => field.includes(query)),
+      ].indexOf(true);
+    const expected = [0, 1, 2].flatMap((rank) => entries.filter((one) => rankOf(one) === rank));
+    expect(searchEntries(entries, query)).toEqual(expected);
+  });
+  fc.assert(property, { seed: 4, numRuns: 500 });
+});
+
 test('the book sorts by due date, date added and alphabet', () => {
   const live = phone.book.live();
   expect(wordsOf(sortEntries(live, 'due'))).toEqual(['Chopin', 'o’clock', 'persist', 'choose']);
