@@ -1,5 +1,5 @@
 import { createContext, memo, useContext } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { Platform, Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { scaledText } from '../../lib/textScale';
 import { colors, tones, typography } from '../../lib/theme';
 
@@ -41,8 +41,11 @@ const inks = StyleSheet.create(
   ),
 );
 
+/** Left to itself, a browser searches the system for each new character, and may take a Japanese shape. */
+const BROWSER_FONTS = 'System, "PingFang SC", "Noto Sans CJK SC", "Microsoft YaHei"';
+
 const styles = StyleSheet.create({
-  // Without these, a browser lets one long word push the text out of its row.
-  text: { minWidth: 0, maxWidth: '100%' },
+  // Without the widths, a browser lets one long word push the text out of its row.
+  text: { minWidth: 0, maxWidth: '100%', ...Platform.select({ web: { fontFamily: BROWSER_FONTS } }) },
   centered: { textAlign: 'center' },
 });
