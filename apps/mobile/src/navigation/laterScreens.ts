@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useEvent } from 'react-native-reanimated';
 import { StreakFlame } from '../components/home/StreakFlame';
 import { BookScreen } from '../screens/BookScreen';
 import { CountriesScreen } from '../screens/CountriesScreen';
@@ -50,5 +51,5 @@ export const laterScreens = {
 
 /** Runs the libraries that the lists need, which would otherwise hold up the first of them to be opened. */
 export function warmUp(): unknown[] {
-  return [FlashList, GestureDetector, Gesture.Pan()];
+  return [FlashList, GestureDetector, Gesture.Pan(), useEvent];
 }
