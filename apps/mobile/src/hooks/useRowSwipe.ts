@@ -66,7 +66,7 @@ export function useRowSwipe(onFullSwipe: (id: string) => void) {
       touch: (id: string) => void (row.touched = id),
       /** A browser ends a mouse drag with a click on the row, which is no tap. */
       isDragging: () => row.isDragging,
-      close: () => void (row.swiped && settle(0)),
+      close: () => void (row.restingAt !== 0 && settle(0)),
       reset: () => hold(undefined),
     };
   }, [onFullSwipe]);

@@ -1,5 +1,6 @@
 import type { VocabEntry } from '@english-podcast/core/vocabulary/entry';
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAsLastSeen } from '../../hooks/useAsLastSeen';
 import { useBookCounts, useDayTime } from '../../hooks/useBook';
@@ -23,6 +24,7 @@ export function BookContents({ words, onOpen, onAdd }: Props) {
   const due = useBookCounts()?.due ?? 0;
   const view = useBookView(useAsLastSeen(words), now);
   const { entries, query, order, filter } = view;
+  const isSearching = useDeferredValue(query !== '');
   return (
     <>
       <BookToolbar view={view} />
@@ -31,7 +33,7 @@ export function BookContents({ words, onOpen, onAdd }: Props) {
       ) : (
         <NoMatch view={view} onAdd={onAdd} />
       )}
-      {due > 0 && query === '' && (
+      {due > 0 && !isSearching && (
         <Footer inContent>
           <Button label={t('book.review', { count: due })} onPress={() => navigation.navigate('Review')} />
         </Footer>

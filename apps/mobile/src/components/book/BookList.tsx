@@ -1,18 +1,17 @@
 import type { VocabEntry } from '@english-podcast/core/vocabulary/entry';
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import { FIRST_ROWS, useGrowingRows } from '../../hooks/useGrowingRows';
+import { useWindowDimensions, View } from 'react-native';
+import { useLaterRows } from '../../hooks/useLaterRows';
 import { useRowSwipe } from '../../hooks/useRowSwipe';
 import { useRemoveWord } from '../../hooks/useWordActions';
-import { LONG_LIST } from '../../lib/lists';
 import { useVocabulary } from '../../stores/vocabulary';
 import { BookRow } from './BookRow';
+import { BookScroller, FirstRows } from './BookScroller';
 
-const SCREENS_AHEAD = 3;
-const FIRST_BATCH = { initialDrawBatchSize: FIRST_ROWS };
+/** At the usual text size. With larger text, a screenful is fewer rows than these give. */
+const ROW_HEIGHT = 71;
+const BARS_HEIGHT = 160;
 
 interface Props {
   entries: readonly VocabEntry[];
@@ -23,7 +22,6 @@ interface Props {
 }
 
 export const BookList = memo(function BookList({ entries, now, view, onOpen }: Props) {
-  const { t } = useTranslation();
   const list = useRef<FlashListRef<VocabEntry>>(null);
   const removeWord = useRemoveWord();
   const onDelete = useCallback(
@@ -34,43 +32,40 @@ export const BookList = memo(function BookList({ entries, now, view, onOpen }: P
     [removeWord],
   );
   const { swipe, swipedId } = useRowSwipe(onDelete);
-  const { rows, showMore, showMoreAtEnd } = useGrowingRows(entries, view);
+  const { height } = useWindowDimensions();
+  const screenful = Math.max(1, Math.ceil((height - BARS_HEIGHT) / ROW_HEIGHT));
+  const later = useLaterRows(entries, screenful, view);
 
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
   useEffect(() => swipe.reset(), [swipe, view, entries.length]);
 
-  const deleteLabel = t('book.delete');
-  const renderItem = useCallback(
-    ({ item }: ListRenderItemInfo<VocabEntry>) => (
+  const renderRow = useCallback(
+    (entry: VocabEntry, place?: number) => (
       <BookRow
-        entry={item}
-        isSwiped={item.id === swipedId}
-        {...{ now, swipe, deleteLabel, onOpen, onDelete }}
+        key={place}
+        swipedWord={entry.id === swipedId ? entry.word : undefined}
+        {...{ entry, now, swipe, onOpen, onDelete }}
       />
     ),
-    [now, swipe, swipedId, deleteLabel, onOpen, onDelete],
+    [now, swipe, swipedId, onOpen, onDelete],
   );
 
+  const head = (
+    <>
+      {entries.slice(0, screenful).map(renderRow)}
+      {/* Keeps the last view's later rows off the screen until they are replaced. */}
+      {later.view !== view && entries.length < screenful && <View style={{ height }} />}
+    </>
+  );
   return (
-    <GestureHandlerRootView style={styles.list}>
-      <GestureDetector gesture={swipe.pan} touchAction="pan-y">
-        <View collapsable={false} style={styles.list}>
-          <FlashList
-            {...LONG_LIST}
-            ref={list}
-            testID="book-list"
-            data={rows}
-            renderItem={renderItem}
-            overrideProps={FIRST_BATCH}
-            onScrollBeginDrag={showMore}
-            onEndReached={showMoreAtEnd}
-            onEndReachedThreshold={SCREENS_AHEAD}
-            keyboardShouldPersistTaps="handled"
-          />
-        </View>
-      </GestureDetector>
-    </GestureHandlerRootView>
+    <FirstRows value={head}>
+      <BookScroller
+        ref={list}
+        laterRows={later.rows}
+        renderRow={renderRow}
+        swipe={swipe}
+        onEndNear={later.showMore}
+      />
+    </FirstRows>
   );
 });
-
-const styles = StyleSheet.create({ list: { flex: 1 } });

@@ -1,58 +1,44 @@
 import type { VocabEntry } from '@english-podcast/core/vocabulary/entry';
-import { memo } from 'react';
+import { memo, type RefObject, useLayoutEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { RowSwipe } from '../../hooks/useRowSwipe';
 import { colors, space } from '../../lib/theme';
-import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { DueLabel } from './DueLabel';
-import { StageBar } from './StageBar';
+import { BookRowContent, RowEntry } from './BookRowContent';
 import { SwipedRow } from './SwipedRow';
 
-interface Props {
-  entry: VocabEntry;
+interface FrameProps {
   now: number;
   swipe: RowSwipe;
-  isSwiped: boolean;
-  deleteLabel: string;
+  /** Given while the row is swiped. */
+  swipedWord?: string;
   onOpen(id: string): void;
   onDelete(id: string): void;
 }
 
-export const BookRow = memo(function BookRow({
-  entry,
-  now,
-  swipe,
-  isSwiped,
-  deleteLabel,
-  onOpen,
-  onDelete,
-}: Props) {
-  const { id, word, phonetic, gloss, stage, dueAt } = entry;
-  const layout = [styles.row, useIsLargeText() && styles.stacked];
-  const content = (
-    <>
-      <View style={styles.words}>
-        <Text variant="title" numberOfLines={1} testID="book-word">
-          {word}
-          <Text variant="small" color={colors.muted}>
-            {phonetic && `  /${phonetic}/`}
-          </Text>
-        </Text>
-        <Text variant="small" color={colors.muted} numberOfLines={1}>
-          {gloss}
-        </Text>
-      </View>
-      <View style={styles.schedule}>
-        <DueLabel dueAt={dueAt} now={now} />
-        <StageBar stage={stage} />
-      </View>
-    </>
+/** Scrolling and searching give a row one entry after another, and its frame is drawn once for all of them. */
+export const BookRow = memo(function BookRow({ entry, ...frame }: FrameProps & { entry: VocabEntry }) {
+  const id = useRef(entry.id);
+  useLayoutEffect(() => {
+    id.current = entry.id;
+  });
+  return (
+    <RowEntry value={entry}>
+      <Frame {...frame} id={id} />
+    </RowEntry>
   );
+});
+
+const Frame = memo(function Frame(props: FrameProps & { id: RefObject<string> }) {
+  const { id, now, swipe, swipedWord, onOpen, onDelete } = props;
+  const { t } = useTranslation();
+  const layout = [styles.row, useIsLargeText() && styles.stacked];
+  const remove = () => onDelete(id.current);
 
   function noteTouch(): false {
-    swipe.touch(id);
+    swipe.touch(id.current);
     return false;
   }
 
@@ -63,17 +49,19 @@ export const BookRow = memo(function BookRow({
         onPress={() => {
           if (swipe.isDragging()) return;
           swipe.close();
-          onOpen(id);
+          onOpen(id.current);
         }}
-        accessibilityActions={[{ name: 'delete', label: deleteLabel }]}
-        onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && onDelete(id)}
+        accessibilityActions={[{ name: 'delete', label: t('book.delete') }]}
+        onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && remove()}
         style={layout}
       >
-        {content}
+        <BookRowContent now={now} />
       </Touchable>
-      {isSwiped && (
-        <SwipedRow word={word} swipe={swipe} onDelete={() => onDelete(id)}>
-          <View style={layout}>{content}</View>
+      {swipedWord && (
+        <SwipedRow word={swipedWord} swipe={swipe} onDelete={remove}>
+          <View style={layout}>
+            <BookRowContent now={now} />
+          </View>
         </SwipedRow>
       )}
     </View>
@@ -96,6 +84,4 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
-  words: { flexGrow: 1, flexShrink: 1 },
-  schedule: { alignItems: 'flex-end', gap: space.sm },
 });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { BookView } from '../../hooks/useBookView';
@@ -14,6 +14,8 @@ export function BookToolbar({ view }: { view: BookView }) {
   const [isArranging, setArranging] = useState(false);
   const { query, setQuery, filter, setFilter } = view;
   const { tag, source } = filter;
+  const clear = useCallback(() => setQuery(''), [setQuery]);
+  const arrange = useCallback(() => setArranging(true), []);
 
   return (
     <Bar style={styles.toolbar}>
@@ -37,7 +39,7 @@ export function BookToolbar({ view }: { view: BookView }) {
               size={20}
               color={colors.inputBorder}
               label={t('book.clearSearch')}
-              onPress={() => setQuery('')}
+              onPress={clear}
               style={styles.clear}
             />
           )}
@@ -46,7 +48,7 @@ export function BookToolbar({ view }: { view: BookView }) {
           icon="options-outline"
           color={tag || source ? colors.primary : colors.text}
           label={t('book.arrange')}
-          onPress={() => setArranging(true)}
+          onPress={arrange}
         />
       </View>
       <FilterChips filter={filter} onChange={setFilter} />

@@ -1,15 +1,15 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useRepeatedText } from '../../hooks/useRepeatedText';
 import { colors } from '../../lib/theme';
 import { Text } from '../ui/Text';
 
 const DaysAhead = memo(function DaysAhead({ days }: { days: number }) {
-  const { t } = useTranslation();
   const when = (['now', 'tomorrow'] as const)[days] ?? 'later';
+  const label = useRepeatedText(`book.due.${when}`, { count: days });
   return (
     <Text variant="caption" color={days > 0 ? colors.muted : colors.warning}>
-      {t(`book.due.${when}`, { count: days })}
+      {label}
     </Text>
   );
 });

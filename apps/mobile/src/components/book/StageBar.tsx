@@ -1,16 +1,16 @@
 import { LAST_STAGE, MASTERED_STAGE } from '@english-podcast/core/vocabulary/schedule';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useRepeatedText } from '../../hooks/useRepeatedText';
 import { colors, radius } from '../../lib/theme';
 
 const STEP = 6;
 
 /** Fills as a word climbs the stages, and turns green once it is mastered. */
 export const StageBar = memo(function StageBar({ stage }: { stage: number }) {
-  const { t } = useTranslation();
+  const label = useRepeatedText('book.stage', { stage, last: LAST_STAGE });
   return (
-    <View role="img" aria-label={t('book.stage', { stage, last: LAST_STAGE })} style={styles.track}>
+    <View role="img" aria-label={label} style={styles.track}>
       <View
         style={[styles.fill, stage >= MASTERED_STAGE && styles.mastered, { width: STEP * (stage + 1) }]}
       />

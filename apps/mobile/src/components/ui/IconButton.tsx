@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radius } from '../../lib/theme';
 import { Icon, type IconName } from './Icon';
@@ -10,13 +11,20 @@ interface Props extends Omit<TouchableProps, 'children'> {
   size?: number;
 }
 
-export function IconButton({ icon, label, color = colors.text, size = 24, style, ...rest }: Props) {
+export const IconButton = memo(function IconButton({
+  icon,
+  label,
+  color = colors.text,
+  size = 24,
+  style,
+  ...rest
+}: Props) {
   return (
     <Touchable {...rest} aria-label={label} style={[styles.button, rest.disabled && styles.off, style]}>
       <Icon name={icon} size={size} color={color} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
