@@ -10,8 +10,10 @@ export interface BookStorage {
   write(pairs: [key: string, value: string][]): Promise<void>;
 }
 
-/** A change rewrites only its own page, and no value comes near Android's 2 MB limit. */
+/** A change rewrites only its own page. */
 const ENTRIES_PER_PAGE = 32;
+/** Android cannot read a value over 2 MB, and a character takes up to three bytes. */
+const PAGE_CHARACTERS = 600_000;
 const PAGES_PER_CALL = 32;
 
 const HEAD_KEY = 'v1/head';
@@ -106,8 +108,7 @@ export class StoredBook {
         if (!page) return;
         const ids = page.entries.map((entry) => entry.id);
         this.book.load(page.entries, page.unsynced);
-        this.pages.set(number, ids);
-        for (const id of ids) this.pageOfEntry.set(id, number);
+        this.assign(number, ids);
       });
     }
   }
@@ -117,31 +118,37 @@ export class StoredBook {
   }
 
   private place(id: string): number {
-    let ids = this.pages.get(this.lastPage);
-    if (!ids || ids.length >= ENTRIES_PER_PAGE) {
-      ids = [];
-      this.lastPage += 1;
-      this.pages.set(this.lastPage, ids);
-    }
-    ids.push(id);
-    this.pageOfEntry.set(id, this.lastPage);
-    return this.lastPage;
+    const ids = this.pages.get(this.lastPage);
+    const hasRoom = ids !== undefined && ids.length < ENTRIES_PER_PAGE;
+    return hasRoom ? this.assign(this.lastPage, [...ids, id]) : this.assign(++this.lastPage, [id]);
   }
 
-  private serialise(number: number): [string, string] {
-    const ids = this.pages.get(number) ?? [];
+  private assign(number: number, ids: string[]): number {
+    this.pages.set(number, ids);
+    for (const id of ids) this.pageOfEntry.set(id, number);
+    return number;
+  }
+
+  /** A page that has grown too long gives half of its entries to a new one. */
+  private serialise(number: number): [number: number, text: string][] {
+    const ids = (this.pages.get(number) ?? []).filter((id) => this.pageOfEntry.get(id) === number);
     const page: Page = {
       entries: ids.flatMap((id) => this.book.get(id) ?? []),
       unsynced: ids.filter((id) => this.book.isUnsynced(id)),
     };
-    return [PAGE_PREFIX + number, JSON.stringify(page)];
+    const text = JSON.stringify(page);
+    if (text.length <= PAGE_CHARACTERS || ids.length === 1) return [[number, text]];
+    const added = this.assign(++this.lastPage, ids.slice(ids.length / 2));
+    return [...this.serialise(number), ...this.serialise(added)];
   }
 
   private async writeChanges(now: number): Promise<void> {
     const { cursor, size } = this.book;
-    const numbers = [...this.unsavedPages];
-    if (numbers.length === 0 && cursor === this.savedCursor) return;
-    const pages = numbers.map((number) => this.serialise(number));
+    if (this.unsavedPages.size === 0 && cursor === this.savedCursor) return;
+    // Later pages go first, so that an entry which moves is in its new page before it leaves its old one.
+    const pages = [...this.unsavedPages]
+      .flatMap((number) => this.serialise(number))
+      .sort(([first], [second]) => second - first);
     const head: Head = { cursor, size, summary: summarise(this.book.live(), now) };
     this.unsavedPages.clear();
 
@@ -151,11 +158,13 @@ export class StoredBook {
         this.savedCursor = undefined;
         await this.storage.write([[HEAD_KEY, JSON.stringify({ ...head, cursor: undefined, size: 0 })]]);
       }
-      for (const batch of inBatches(pages)) await this.storage.write(batch);
+      for (const batch of inBatches(pages)) {
+        await this.storage.write(batch.map(([number, text]) => [PAGE_PREFIX + number, text]));
+      }
       await this.storage.write([[HEAD_KEY, JSON.stringify(head)]]);
       this.savedCursor = cursor;
     } catch (error) {
-      for (const number of numbers) this.unsavedPages.add(number);
+      for (const [number] of pages) this.unsavedPages.add(number);
       throw error;
     }
   }

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { readSummary } from '../../src/vocabulary/storedBook';
+import { MAX_EXAMPLES, MAX_NOTE_LENGTH, MAX_SENTENCE_LENGTH } from '../../src/vocabulary/limits';
 import { manyDrafts, Phone } from './phone';
 
 const acceptAll = async () => ({ changes: [], cursor: 'synced', hasMore: false, historyLost: false });
@@ -19,6 +20,47 @@ test('V13: 8,000 entries load from a store that refuses values over 2 MB', async
   expect(JSON.stringify(phone.book.live())).toBe(JSON.stringify(before));
   expect(await readSummary(phone.storage)).toMatchObject({ live: 8000 });
 });
+
+function growToTheLimits(phone: Phone) {
+  const examples = Array.from({ length: MAX_EXAMPLES }, (_, index) => ({
+    en: `${index} `.padEnd(MAX_SENTENCE_LENGTH, 'long '),
+    zh: '长'.repeat(MAX_SENTENCE_LENGTH),
+    form: '',
+  }));
+  for (const { id, word } of phone.book.live()) {
+    phone.add(word, { examples });
+    phone.actions.edit(id, { note: '记'.repeat(MAX_NOTE_LENGTH) });
+  }
+}
+
+const contentsOf = (phone: Phone) => JSON.stringify(phone.words().map((word) => phone.entry(word)));
+
+test('V13: a book of the longest entries there can be loads too, with its queue', async () => {
+  const phone = await syncedPhoneWith(40);
+  growToTheLimits(phone);
+  const before = contentsOf(phone);
+  await phone.restart();
+  expect(contentsOf(phone)).toBe(before);
+  expect(phone.book.unsyncedCount).toBe(40);
+});
+
+test.each([0, 1, 2, 3, 4, 5, 6])(
+  'a stop after %i writes of a page being split loses no word',
+  async (writes) => {
+    const phone = await syncedPhoneWith(40);
+    growToTheLimits(phone);
+    phone.storage.writesLeft = writes;
+    await expect(phone.save()).rejects.toThrow('The disk is full');
+    phone.storage.writesLeft = Infinity;
+    await phone.launch();
+    expect(phone.words()).toHaveLength(40);
+
+    growToTheLimits(phone);
+    const before = contentsOf(phone);
+    await phone.restart();
+    expect(contentsOf(phone)).toBe(before);
+  },
+);
 
 test('V13: a read error fails the opening, and the next try finds every word', async () => {
   const phone = await syncedPhoneWith(50);
