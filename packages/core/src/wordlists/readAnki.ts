@@ -9,6 +9,9 @@ const SETTING =
 /** A spreadsheet may have put the setting lines in quotes. */
 const COMMENT = /^(#|"#[a-z ]+:)/i;
 
+/** Up to three lines above the one that Anki writes first. A line with a second cell is a word. */
+const TITLE = /^\n{0,10}(?:(?!"?#|.*\t.*\S).+\n{1,10}){1,3}(?="?#separator:)/i;
+
 const SEPARATORS: Record<string, string> = {
   tab: '\t',
   comma: ',',
@@ -26,9 +29,14 @@ const OWN_COLUMNS: Columns = {
 };
 const OWN_PATTERNS = OWN_PARTS.map((part) => new RegExp(`<div class="${part}">([^<]*(?:<br>[^<]*)*)</div>`));
 
+/** Blanks what stands above the settings, so that the lines keep their numbers. */
+function withoutTitle(text: string): string {
+  return text.replace(TITLE, (title) => title.replace(/.+/g, ''));
+}
+
 /** The settings in the `#` lines at the top of an Anki text file; empty for any other file. */
 export function ankiSettings(text: string): Map<string, string> {
-  const top = /^(?:"?#.*(?:\n|$)|\n){0,100}/.exec(text)?.[0].replaceAll('"', '') ?? '';
+  const top = /^(?:"?#.*(?:\n|$)|\n){0,100}/.exec(withoutTitle(text))?.[0].replaceAll('"', '') ?? '';
   return new Map([...top.matchAll(SETTING)].map(([, name = '', value = '']) => [name.toLowerCase(), value]));
 }
 
@@ -40,7 +48,7 @@ export function ankiSeparator(settings: Map<string, string>): string | undefined
 
 export function readAnki(text: string, settings: Map<string, string>, separator: string): WordList {
   const isHtml = !/^\s*false/i.test(settings.get('html') ?? '');
-  const rows = readRows(text, separator, COMMENT);
+  const rows = readRows(withoutTitle(text), separator, COMMENT);
   const plainRows = rows.map((row) => (isHtml ? { ...row, cells: row.cells.map(textOfHtml) } : row));
   const ankiOwnColumns = [...settings]
     .filter(([name]) => name.endsWith(' column'))

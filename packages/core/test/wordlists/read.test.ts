@@ -20,6 +20,11 @@ const SAMPLES = {
   'a typed list': '1. calm 平静\n\n2、give up：放弃\n',
   'Anki’s own export':
     '#separator:tab\n#html:true\n#guid column:1\n#deck column:2\n#tags column:5\nabc\tDefault\t<b>calm</b>[sound:c.mp3]\t<div>平静</div>\tcet4\n# a comment\nxyz\tDefault\tgive&nbsp;up\t放弃\t\n',
+  'Anki text under a title':
+    'My words\n\n#separator:tab\n#html:true\n#deck column:1\nDefault\tcalm\t平静\nDefault\tgive up\t放弃\n',
+  'Anki text saved again by a spreadsheet, under a title':
+    '我的单词;\n;\n#separator:Tab;\ncalm;平静\ngive up;放弃\n',
+  'a word typed above Anki’s settings': 'calm\t平静\n#separator:tab\ngive up\t放弃\n',
   'Anki text saved again by a spreadsheet': '"#separator:Tab";\n#html:true;\n"calm";"平静"\ngive up;放弃\n',
   'a backup with spaces in its dates':
     'word,gloss,stage,dueAt\ncalm,平静,1,2027-03-17 07:00:00+0800\ngive up,放弃,,',
