@@ -39,7 +39,8 @@ export const vocabulary: Subject = {
         const file = await request.file({
           limits: { fileSize: MAX_WORD_LIST_MEGABYTES * 1024 * 1024, files: 1 },
         });
-        if (!file) throw new ApiError(400, 'invalid_request', 'Send the word list as a multipart file.');
+        if (!file)
+          throw new ApiError(400, 'invalid_request', 'Send the word list as the multipart field "file".');
         const bytes = await file.toBuffer();
         if (file.file.truncated)
           throw new ApiError(413, 'too_large', `The file is over ${MAX_WORD_LIST_MEGABYTES} MB.`);
