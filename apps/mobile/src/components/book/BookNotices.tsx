@@ -1,18 +1,17 @@
 import { FREE_WORD_CAP } from '@english-podcast/core/vocabulary/limits';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../lib/theme';
 import { useIsPro } from '../../stores/entitlement';
 import { useVocabulary } from '../../stores/vocabulary';
 import { Banner } from '../ui/Banner';
+import { WordCapBanner } from '../word/WordCapBanner';
 
 /** The cap is mentioned only when it is near. */
 const NEAR_FREE_CAP = FREE_WORD_CAP - 5;
 
 export function BookNotices() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const count = useVocabulary(({ words }) => words.length);
   const cannotSave = useVocabulary((state) => state.cannotSave);
   const isDamaged = useVocabulary((state) => state.isDamaged);
@@ -24,16 +23,10 @@ export function BookNotices() {
       {cannotSave && <Banner tone="red" icon="warning-outline" message={t('common.cannotSave')} />}
       {isDamaged && <Banner tone="amber" icon="warning-outline" message={t('book.damaged')} />}
       {isNearCap && (
-        <Banner
-          tone="amber"
-          icon="diamond-outline"
+        <WordCapBanner
           message={
             count > FREE_WORD_CAP ? t('book.overFreeCap') : t('book.freeRoom', { count, cap: FREE_WORD_CAP })
           }
-          action={{
-            label: t('book.upgrade'),
-            onPress: () => navigation.navigate('Paywall', { reason: 'words' }),
-          }}
         />
       )}
     </View>

@@ -1,6 +1,5 @@
 import type { WordSource } from '@english-podcast/core/vocabulary/entry';
 import { FREE_WORD_CAP } from '@english-podcast/core/vocabulary/limits';
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
@@ -10,17 +9,16 @@ import { dismissCapture, useCapture } from '../../stores/capture';
 import { useIsPro } from '../../stores/entitlement';
 import { showToast } from '../../stores/toast';
 import { useVocabulary } from '../../stores/vocabulary';
-import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { CapturedSheet } from './CapturedSheet';
+import { WordCapBanner } from './WordCapBanner';
 
 /** Says what `captureWords` last did for this source, until it is closed or its screen is left. */
 export function CaptureNotice({ source, style }: { source: WordSource; style?: StyleProp<ViewStyle> }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isPro = useIsPro();
   const [isOpen, setOpen] = useState(false);
   const capture = useCapture((state) => (state.capture?.source === source ? state.capture : undefined));
@@ -64,15 +62,7 @@ export function CaptureNotice({ source, style }: { source: WordSource; style?: S
         </View>
       )}
       {capped > 0 && (
-        <Banner
-          tone="amber"
-          icon="lock-closed"
-          message={t('word.capture.capped', { count: capped, cap: FREE_WORD_CAP })}
-          action={{
-            label: t('book.upgrade'),
-            onPress: () => navigation.navigate('Paywall', { reason: 'words' }),
-          }}
-        />
+        <WordCapBanner message={t('word.capture.capped', { count: capped, cap: FREE_WORD_CAP })} />
       )}
       {isOpen && <CapturedSheet entries={entries} onClose={() => setOpen(false)} />}
     </View>

@@ -14,6 +14,7 @@ import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { StatTile, StatTiles } from '../ui/StatTile';
+import { WordCapBanner } from '../word/WordCapBanner';
 import { ImportDetails } from './ImportDetails';
 
 export function ImportPreview({ list, onCancel }: { list: ChosenList; onCancel(): void }) {
@@ -80,15 +81,7 @@ export function ImportPreview({ list, onCancel }: { list: ChosenList; onCancel()
         />
       </StatTiles>
       {capped > 0 && (
-        <Banner
-          tone="amber"
-          icon="diamond-outline"
-          message={t('wordLists.preview.capped', { count: capped, cap: FREE_WORD_CAP })}
-          action={{
-            label: t('book.upgrade'),
-            onPress: () => navigation.navigate('Paywall', { reason: 'words' }),
-          }}
-        />
+        <WordCapBanner message={t('wordLists.preview.capped', { count: capped, cap: FREE_WORD_CAP })} />
       )}
       {removed > 0 && (
         <Banner
