@@ -30,11 +30,15 @@ export function dueEntries(live: readonly VocabEntry[], now: number): VocabEntry
 }
 
 export function summarise(live: readonly VocabEntry[], now: number): BookSummary {
-  const days = Array.from({ length: SUMMARY_DAYS }, (_, ahead) => {
-    const cutoff = dueCutoff(addDays(now, ahead).getTime());
-    return { cutoff, due: countBefore(live, cutoff) };
-  });
-  return { live: live.length, days };
+  const cutoffs = Array.from({ length: SUMMARY_DAYS }, (_, ahead) =>
+    dueCutoff(addDays(now, ahead).getTime()),
+  );
+  const last = Math.max(...cutoffs);
+  const dueSoon = live.filter((entry) => entry.dueAt < last);
+  return {
+    live: live.length,
+    days: cutoffs.map((cutoff) => ({ cutoff, due: countBefore(dueSoon, cutoff) })),
+  };
 }
 
 /** Undefined once the summary is too old, or was made in another time zone. */
