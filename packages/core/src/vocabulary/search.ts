@@ -62,25 +62,29 @@ interface SearchIndex {
   ends: number[];
 }
 
-const indexes = new WeakMap<readonly VocabEntry[], SearchIndex>();
-
-function searchTextOf({ word, forms, examples, gloss, note }: VocabEntry): string {
-  const spellings = [word, ...forms, ...examples.map(({ form }) => form)].join(EDGE);
-  return wordKey([EDGE + spellings + EDGE, word, gloss, note].join(FIELD));
+/** Entries and lists of them never change, so what is worked out from one holds while it lives. */
+function remembering<Key extends object, Value>(work: (key: Key) => Value): (key: Key) => Value {
+  const known = new WeakMap<Key, Value>();
+  return (key) => {
+    const value = known.get(key) ?? work(key);
+    known.set(key, value);
+    return value;
+  };
 }
 
-function indexOf(entries: readonly VocabEntry[]): SearchIndex {
+const searchTextOf = remembering(({ word, forms, examples, gloss, note }: VocabEntry) => {
+  let spellings = EDGE + word + EDGE;
+  for (const form of forms) spellings += form + EDGE;
+  for (const { form } of examples) spellings += form + EDGE;
+  return wordKey(spellings + FIELD + word + FIELD + gloss + FIELD + note);
+});
+
+/** Call it ahead of the first search of these entries, which it would otherwise slow. */
+export const prepareSearch = remembering((entries: readonly VocabEntry[]): SearchIndex => {
   const texts = entries.map(searchTextOf);
   let end = 0;
   return { text: texts.join(''), ends: texts.map(({ length }) => (end += length)) };
-}
-
-/** Call it ahead of the first search of these entries, which it would otherwise slow. */
-export function prepareSearch(entries: readonly VocabEntry[]): SearchIndex {
-  const index = indexes.get(entries) ?? indexOf(entries);
-  indexes.set(entries, index);
-  return index;
-}
+});
 
 /** Finds by word, form, Chinese and note: exact words first, then those that start so, then the rest. */
 export function searchEntries(entries: readonly VocabEntry[], query: string): readonly VocabEntry[] {
