@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Accent } from '@english-podcast/core/wire/lessons';
 import { spend } from '../accounts/rateLimit';
@@ -9,6 +8,7 @@ import { speakClip } from './clip';
 import { toWav } from './sound';
 import { speechUnavailable, synthesizerOf } from './synthesizer';
 import { WORD_VOICES } from './voices';
+import { openWordCache, WORDS_FOLDER } from './wordCache';
 
 /** Past this the learner is better served by the phone's own voice. The word is still made, for next time. */
 const PATIENCE_MS = 2500;
@@ -18,6 +18,7 @@ const NEW_WORDS_BY_ADDRESS = { name: 'speech', most: 300, windowMinutes: 60 };
 /** Gives a function that resolves to the media key of a word's audio, speaking it first if need be. */
 export function createWordAudio(context: Context) {
   const inProgress = new Map<string, Promise<void>>();
+  let cache: ReturnType<typeof openWordCache> | undefined;
 
   async function make(key: string, word: string, accent: Accent, address: string): Promise<void> {
     if (!(await spend(context, NEW_WORDS_BY_ADDRESS, address))) {
@@ -25,11 +26,13 @@ export function createWordAudio(context: Context) {
     }
     const samples = await speakClip(synthesizerOf(context).speak, word, WORD_VOICES[accent]);
     await context.media.write(key, toWav(samples));
+    cache?.touch(key);
   }
 
   return async (word: string, accent: Accent, address: string): Promise<string> => {
-    const key = `speech/${accent}/${sha256(word)}.wav`;
-    if (existsSync(context.media.path(key))) return key;
+    const key = `${WORDS_FOLDER}/${accent}/${sha256(word)}.wav`;
+    cache ??= openWordCache(context);
+    if (cache.touch(key)) return key;
 
     if (!inProgress.has(key)) {
       if (inProgress.size >= MAX_WAITING_WORDS) throw speechUnavailable('it is busy');
