@@ -1,17 +1,20 @@
 import {
+  accountIdsSchema,
   appleSignInSchema,
   codeSentSchema,
+  deletionsSchema,
   emailSignInSchema,
   sessionSchema,
 } from '@english-podcast/core/wire/accounts';
-import { eq, lt } from 'drizzle-orm';
+import { lt } from 'drizzle-orm';
 import { bearerToken } from '../http/access';
 import type { Job } from '../jobs/jobs';
 import type { Subject } from '../subject';
-import { fetchRefreshToken, revokeRefreshToken, verifyAppleToken } from './apple';
+import { fetchRefreshToken, verifyAppleToken } from './apple';
+import { deleteAccount, findDeleted } from './deletion';
 import { redeemCode, sendCode } from './emailCodes';
 import { closeSession, openSession } from './sessions';
-import { rateLimits, signInCodes, users } from './tables';
+import { rateLimits, signInCodes } from './tables';
 
 const forgetExpired: Job = {
   name: 'forget-expired-codes',
@@ -87,10 +90,22 @@ export const accounts: Subject = {
       '/account',
       { config: { access: 'learner' }, schema: { summary: 'Erases the account and all of its records' } },
       async ({ learner }, reply) => {
-        const [erased] = await context.db.delete(users).where(eq(users.id, learner.id)).returning();
-        if (erased?.appleRefreshToken) await revokeRefreshToken(context, erased.appleRefreshToken);
+        await deleteAccount(context, learner.id);
         return reply.code(204).send();
       },
+    );
+
+    app.post(
+      '/auth/deletions',
+      {
+        config: { access: 'public' },
+        schema: {
+          summary: 'Which of these accounts were deleted, so that a device can erase its copy',
+          body: accountIdsSchema,
+          response: { 200: deletionsSchema },
+        },
+      },
+      async ({ body }) => ({ deleted: await findDeleted(context, body.userIds) }),
     );
   },
 };

@@ -23,6 +23,9 @@ export const sessions = pgTable(
   (table) => [index().on(table.userId)],
 );
 
+/** Lets a learner's other devices find out that they should erase. The id was random, so this names nobody. */
+export const deletedAccounts = pgTable('deleted_accounts', { idHash: text('id_hash').primaryKey() });
+
 export const signInCodes = pgTable('sign_in_codes', {
   emailHash: text('email_hash').primaryKey(),
   codeHash: text('code_hash').notNull(),

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { beforeAll, expect, test } from 'vitest';
 import { listTables } from '../../src/backup/format';
@@ -15,6 +16,7 @@ const ACCESS = {
   'GET /health': ANYONE,
   'POST /auth/email': ANYONE,
   'POST /auth/apple': ANYONE,
+  'POST /auth/deletions': ANYONE,
   'GET /media/{*}': ANYONE,
   'GET /speech/{word}': ANYONE,
   'DELETE /auth/session': LEARNERS,
@@ -138,4 +140,19 @@ test("deleting an account leaves none of its rows in any table, and other accoun
   }
   expect(stored).toContain(owner.email);
   for (const trace of [leaver.user.id, leaver.email]) expect(stored).not.toContain(trace);
+});
+
+test('only a deleted account is called deleted: not a live, a signed-out or an unknown one', async () => {
+  const [leaver, signedOut] = [await server.signIn(), await server.signIn()];
+  await Promise.all([
+    leaver.delete('/account'),
+    leaver.delete('/account'),
+    signedOut.delete('/auth/session'),
+  ]);
+  const returned = await server.signIn({ email: leaver.email });
+  const userIds = [owner, leaver, signedOut, returned].map(({ user }) => user.id);
+  const ask = async (ids: string[]) =>
+    (await server.anonymous.post('/auth/deletions', { userIds: ids })).body;
+  expect(await ask([...userIds, randomUUID(), ''])).toEqual({ deleted: [leaver.user.id] });
+  expect(await ask([])).toEqual({ deleted: [] });
 });

@@ -35,6 +35,11 @@ export const emailSignInSchema = z.object({
 export const codeSentSchema = z.object({ sentTo: z.enum(['email', 'terminal']) });
 export type CodeSent = z.infer<typeof codeSentSchema>;
 
+export const accountIdsSchema = z.object({ userIds: z.array(z.string().max(100)).max(1000) });
+
+export const deletionsSchema = z.object({ deleted: z.array(z.string()) });
+export type Deletions = z.infer<typeof deletionsSchema>;
+
 export const appleSignInSchema = z.object({
   identityToken: z.string().min(1).max(8000),
   /** The random value whose SHA-256 the app gave to Apple. */
