@@ -1,6 +1,6 @@
 import { giveBook, numberedWords, wordsOnServer } from './support/book';
 import { PHONE } from './support/browser';
-import { giveActivity, openAs, openTab, shown } from './support/device';
+import { giveActivity, openAs, openTab, shown, storedKeys } from './support/device';
 import { media, openVideo } from './support/player';
 import { press } from './support/review';
 import { buyPro, phoneDate, streakUntilYesterday } from './support/study';
@@ -11,15 +11,6 @@ const VIDEO = 'The Animal That Thinks';
 async function recordsOf(learner) {
   const { body } = await learner.post('/activity/sync', { changes: [], digest: '' });
   return Object.fromEntries(body.records.map(({ key, value }) => [key, value]));
-}
-
-function storedKeys(page) {
-  return page.evaluate(async () => {
-    const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const database = await done(indexedDB.open('english-podcast'));
-    const keys = await done(database.transaction('values').objectStore('values').getAllKeys());
-    return [...keys, ...Object.keys(localStorage)];
-  });
 }
 
 test('Acceptance 11: buying lifts a cap without a restart, and restoring unlocks a second device', async ({

@@ -22,6 +22,15 @@ export async function openAs(page: Page, url: string, learner: { token: string; 
   await Promise.all([page.waitForResponse('**/billing/entitlement'), page.goto(url)]);
 }
 
+export function storedKeys(page: Page) {
+  return page.evaluate(async () => {
+    const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await done(indexedDB.open('english-podcast'));
+    const keys = await done(database.transaction('values').objectStore('values').getAllKeys());
+    return [...keys, ...Object.keys(localStorage)];
+  });
+}
+
 export function openTab(page: Page, name: string) {
   return page.getByRole('tab', { name }).click();
 }

@@ -127,9 +127,62 @@ test("a deletion erases the device even when another request's 401 arrives first
 test('a second try at deleting, after the answer to the first was lost, still erases the device', async () => {
   await launchAs();
   server.routes['DELETE /account'] = refusal(401, 'unauthorized');
+  server.routes['POST /auth/deletions'] = { deleted: [FIRST.user.id] };
   await deleteAccount();
   expect(screen.getByLabelText('Email')).toBeOnTheScreen();
   expect(keysOf(FIRST)).toEqual([]);
+});
+
+test.each([
+  ['names no account', { deleted: [] }],
+  ['names another account', { deleted: [SECOND.user.id] }],
+  ['has no such call', refusal(404, 'not_found')],
+  ['refuses the call', refusal(401, 'unauthorized')],
+  ['answers with a web page', `<html>${FIRST.user.id}</html>`],
+])('an unsynced edit outlasts a 401 from a server that %s', async (_name, answer) => {
+  await launchAs();
+  await setOnline(false);
+  await openTab('Profile');
+  await press(/English level/);
+  await press(/CET-6/, 'radio');
+  server.routes['POST /auth/deletions'] = answer;
+  server.routes['POST /activity/sync'] = refusal(401, 'unauthorized');
+  await setOnline(true);
+  expect(requestsTo('POST /auth/deletions')[0].body).toEqual({ userIds: [FIRST.user.id] });
+  expect(screen.getByText(/Your words and progress are safe/)).toBeOnTheScreen();
+
+  server.routes['POST /activity/sync'] = {};
+  server.requests.length = 0;
+  await signIn(FIRST);
+  expect(sentAs(FIRST)).toEqual([['setting:level', 'cet6']]);
+});
+
+test('a device that has lost its token still erases a deleted account, and its address', async () => {
+  await launchAs();
+  phone.keychain.clear();
+  server.routes['POST /auth/deletions'] = { deleted: [FIRST.user.id] };
+  await launch();
+  expect([...phone.storage.keys()]).toEqual([]);
+  expect(screen.getByText(/This account has been deleted/)).toBeOnTheScreen();
+});
+
+test('an erased account that a backup brings back is stored again', async () => {
+  server.words = [DUE_WORD];
+  await launchAs();
+  await deleteAccount();
+  await signIn(FIRST);
+  expect(keysOf(FIRST)).toContainEqual(expect.stringContaining('/vocabulary/'));
+});
+
+test('a sign-out made offline is sent once, after a restart, under its own token', async () => {
+  await launchAs(FIRST);
+  await setOnline(false);
+  await signOut();
+  phone.isOnline = true;
+  await launchAs(SECOND);
+  await launch();
+  expect(requestsTo('DELETE /auth/session')).toMatchObject([{ learner: FIRST }]);
+  expect([...phone.keychain.values()]).toEqual([SECOND.token]);
 });
 
 test('a 401 for an old token leaves alone a session that another tab has stored since', async () => {

@@ -8,6 +8,17 @@ export function userStorage(userId: string, area: string): KeyValueStore {
   return within(userId, `${area}/`);
 }
 
+/** Every learner who has left values on this device. */
+export async function storedUserIds(): Promise<string[]> {
+  const keys = await deviceStore.keys();
+  return [...new Set(keys.flatMap((key) => /^user\/([^/]+)\//.exec(key)?.[1] ?? []))];
+}
+
+/** A server that is restored from a backup can bring an erased account back. */
+export function reopenUserStorage(userId: string): void {
+  erasedUsers.delete(userId);
+}
+
 export async function eraseUserStorage(userId: string): Promise<void> {
   erasedUsers.add(userId);
   const storage = within(userId, '');

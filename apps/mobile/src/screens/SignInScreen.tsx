@@ -19,13 +19,13 @@ export function SignInScreen({ route }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const signIn = useSignIn(route.params?.level);
   const [email, setEmail] = useState('');
-  const hasExpired = useAccount((account) => account.status === 'signedOut' && account.because === 'expired');
+  const because = useAccount((account) => account.status === 'signedOut' && account.because);
   const problem = useIsOnline() ? signIn.problem : 'offline';
 
   return (
     <WelcomePage
       title={t('account.title')}
-      body={t(hasExpired ? 'account.expired' : 'account.subtitle')}
+      body={t(`account.${because === 'expired' || because === 'deleted' ? because : 'subtitle'}`)}
       picture={
         <View style={styles.brand}>
           <Logo size={44} />

@@ -1,7 +1,8 @@
-const KEY = 'session-token';
+const secretAt = (key: string) => ({
+  read: async () => localStorage.getItem(key),
+  write: async (secret: string) => localStorage.setItem(key, secret),
+  clear: async () => localStorage.removeItem(key),
+});
 
-export const tokenStore = {
-  read: async () => localStorage.getItem(KEY),
-  write: async (token: string) => localStorage.setItem(KEY, token),
-  clear: async () => localStorage.removeItem(KEY),
-};
+export const tokenStore = secretAt('session-token');
+export const signedOutTokenStore = secretAt('signed-out-tokens');

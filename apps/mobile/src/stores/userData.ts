@@ -1,6 +1,6 @@
 import type { Entitlement } from '@english-podcast/core/wire/billing';
 import { eraseResponseCache } from '../lib/responseCache';
-import { eraseUserStorage } from '../lib/storage';
+import { eraseUserStorage, reopenUserStorage } from '../lib/storage';
 import { eraseDownloads } from '../services/downloads';
 import { eraseFileCopies } from '../services/fileCopies';
 import { closeAchievements, openAchievements } from './achievements';
@@ -13,6 +13,7 @@ import { closeVocabulary, openVocabulary } from './vocabulary';
 
 /** Loads what this device holds for a learner, and starts to sync it. */
 export async function openUserData(userId: string, entitlement?: Entitlement): Promise<void> {
+  reopenUserStorage(userId);
   const opening = [openActivity(userId), openEntitlement(userId, entitlement), openVocabulary(userId)];
   // Even after a failure: a store that opened after the rest were closed would go on syncing for the next learner.
   await Promise.allSettled(opening);
@@ -34,10 +35,7 @@ export function closeUserData(): void {
 }
 
 export async function eraseUserData(userId: string): Promise<void> {
-  await Promise.all([
-    eraseUserStorage(userId),
-    eraseResponseCache(userId),
-    eraseDownloads(userId),
-    eraseFileCopies(),
-  ]);
+  await Promise.all([eraseResponseCache(userId), eraseDownloads(userId), eraseFileCopies()]);
+  // Last, since its keys are how an erasure that was cut short is found again.
+  await eraseUserStorage(userId);
 }

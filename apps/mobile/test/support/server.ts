@@ -42,6 +42,7 @@ function newServer() {
         return sessionOf(LEARNERS.find((learner) => learner.email === email));
       },
       'POST /auth/apple': () => sessionOf(FIRST),
+      'POST /auth/deletions': { deleted: [] },
       'DELETE /auth/session': {},
       'DELETE /account': {},
       'GET /billing/entitlement': ({ learner }) => entitlementOf(learner, server.isPro),
