@@ -1,24 +1,16 @@
 import { wordKey } from '@english-podcast/core/text/tokens';
-import type { DictionaryEntry, Sense } from '@english-podcast/core/wire/dictionary';
+import type { DictionaryEntry } from '@english-podcast/core/wire/dictionary';
+import { glossOf } from '@english-podcast/core/words/gloss';
 import { likeliest, readingsOf } from './readings';
 import { UNRANKED, type WordRecord } from './record';
 import { findRecord } from './store';
 
-const GLOSS_SENSES = 3;
 const MAX_COMPOUND_PARTS = 5;
 const MAX_KEY_LENGTH = 100;
 /** How much commoner (as a natural logarithm) an inflection must be to displace a headword spelt the same. */
 const HEADWORD_ADVANTAGE = 0.7;
 /** Word lists hold "crowded" and "worried" as words of their own. */
 const ADJECTIVE_ADVANTAGE = 2.5;
-
-function glossOf(senses: Sense[]): string {
-  return senses.slice(0, GLOSS_SENSES).reduce((gloss, { pos, zh }, index) => {
-    const labelled = `${pos} ${zh}`.trim();
-    if (index === 0) return labelled;
-    return pos === senses[index - 1]?.pos ? `${gloss}；${zh}` : `${gloss} / ${labelled}`;
-  }, '');
-}
 
 function headwordRecord(key: string): WordRecord | undefined {
   const record = findRecord(key);

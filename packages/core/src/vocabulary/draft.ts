@@ -1,6 +1,7 @@
 import { v5 as uuidFromName } from 'uuid';
 import type { DictionaryEntry, ExamTag } from '../wire/dictionary';
 import type { Example } from '../wire/subtitles';
+import { glossOf, usedFirst } from '../words/gloss';
 import { keyOf, LOWEST_STAMP, type Moment, type Review, type VocabEntry, type WordSource } from './entry';
 import { MAX_GLOSS_LENGTH, MAX_NOTE_LENGTH, MAX_SENTENCE_LENGTH, MAX_WORD_LENGTH } from './limits';
 import { uniteExamples, uniteLabels, uniteReviews } from './merge';
@@ -32,11 +33,7 @@ export function draftFromDictionary(
   { entry, sense, example }: { entry: DictionaryEntry; sense?: number; example?: Example },
   source: WordSource,
 ): WordDraft {
-  const used = sense ? entry.senses[sense] : undefined;
-  const others = entry.senses.filter((other) => other !== used).slice(0, 2);
-  const gloss = used
-    ? [used, ...others].map(({ pos, zh }) => `${pos} ${zh}`.trim()).join(' / ')
-    : entry.gloss;
+  const gloss = sense && entry.senses[sense] ? glossOf(usedFirst(entry.senses, sense)) : entry.gloss;
   const { headword: word, phonetic, tags, forms } = entry;
   return { word, gloss, phonetic, tags, forms, source, examples: example ? [example] : [] };
 }
