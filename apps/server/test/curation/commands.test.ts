@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { mkdtempSync, readFileSync, rmSync, statSync, truncateSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { srt } from '../subtitles/files';
 import { runProgram } from '../support/program';
 import { startTestServer } from '../support/server';
@@ -10,7 +11,7 @@ import { CAPTIONS, codecsOf, makeRecording } from './recordings';
 
 const folder = mkdtempSync(join(tmpdir(), 'editor-'));
 const at = (name: string) => join(folder, name);
-let server, steps, learner, id: string;
+let server, steps, learner;
 
 const cli = (...args: string[]) =>
   runProgram(args, { EDITOR_SERVER: server.url, EDITOR_TOKEN: server.editorToken });
@@ -18,12 +19,28 @@ const listed = async () => (await learner.get('/videos?categoryId=science')).bod
 const codecsServed = async (videoId: string) =>
   codecsOf(server.url + (await learner.get(`/videos/${videoId}/playback`)).body.url);
 
+/** Publishes a recording that no other test has added. Its content gives a video its id. */
+async function addVideo() {
+  const name = randomUUID();
+  const path = await makeRecording(folder, `${name}.mp4`, '-metadata', `comment=${name}`);
+  const form = await uploadForm(path, CAPTIONS.english);
+  form.set('zh', new Blob([CAPTIONS.chinese]), 'chinese.srt');
+  form.set('timing', new Blob([CAPTIONS.automatic]), 'automatic.json3');
+  const { id, status } = await steps.add(form);
+  expect(status).toBe('published');
+  return { id, path };
+}
+
 beforeAll(async () => {
   server = await startTestServer({ TRANSLATION_MODEL: 'off' });
   steps = editorSteps(server.editor);
   learner = await server.signIn({ pro: true });
   for (const [name, text] of Object.entries(CAPTIONS)) writeFileSync(at(name), text);
   await makeRecording(folder, 'Bee dances.avi');
+});
+afterEach(async () => {
+  for (const { id } of (await server.editor.get('/editor/videos')).body.items)
+    await server.editor.post(`/editor/videos/${id}/withdraw`, { deleteMedia: true });
 });
 afterAll(async () => {
   await server.stop();
@@ -43,15 +60,14 @@ test('one command adds a local video, converted for phones', async () => {
   );
   expect(stderr).toBe('');
   const [video] = await listed();
-  id = video.id;
-  expect(stdout.split('\n').at(-1)).toBe(`Published "Bee dances" as ${id}.`);
+  expect(stdout.split('\n').at(-1)).toBe(`Published "Bee dances" as ${video.id}.`);
   expect(video).toMatchObject({ title: 'Bee dances', licence: 'CC0', durationSec: 4 });
-  expect(await codecsServed(id)).toEqual(['h264', 'aac']);
+  expect(await codecsServed(video.id)).toEqual(['h264', 'aac']);
 });
 
 test('adding it again, or with a bad file, fails with one line', async () => {
-  const add = (subtitles: string) =>
-    cli('add', at('Bee dances.avi'), '--category', 'tech', '--subtitles', at(subtitles));
+  const { id, path } = await addVideo();
+  const add = (subtitles: string) => cli('add', path, '--category', 'tech', '--subtitles', at(subtitles));
   const results = await Promise.all([add('english'), add('chinese'), add('missing')]);
   expect(results.map(({ exitCode, stderr }) => [exitCode, stderr])).toEqual([
     [1, `This video has already been added, as ${id}.`],
@@ -73,6 +89,7 @@ test('a thumbnail that is no picture is refused at once', async () => {
 });
 
 test('a corrected track is a new revision that keeps the word times', async () => {
+  const { id } = await addVideo();
   await cli('export-track', id, at('track.vtt'));
   writeFileSync(
     at('track.vtt'),
@@ -86,6 +103,7 @@ test('a corrected track is a new revision that keeps the word times', async () =
 });
 
 test('the level can be overridden, and given back', async () => {
+  const { id } = await addVideo();
   const [{ level }] = await listed();
   await cli('edit', id, '--level', 'C2');
   expect((await listed())[0].level).toBe('C2');
@@ -94,11 +112,11 @@ test('the level can be overridden, and given back', async () => {
 });
 
 test('a withdrawn video comes back at the time it is scheduled for', async () => {
+  const { id } = await addVideo();
   await cli('withdraw', id);
   expect(await listed()).toEqual([]);
-  expect((await cli('schedule', id, new Date(Date.now() + 3_600_000).toISOString())).stdout).toContain(
-    'scheduled',
-  );
+  const inAnHour = new Date(server.context.now().getTime() + 3_600_000).toISOString();
+  expect((await cli('schedule', id, inAnHour)).stdout).toContain('scheduled');
   expect(await listed()).toEqual([]);
   server.advanceClock(3 * 24 * 3_600_000);
   expect(await listed()).toHaveLength(1);
@@ -106,13 +124,15 @@ test('a withdrawn video comes back at the time it is scheduled for', async () =>
 });
 
 test('deleting the media frees the budget, and the file can be added again', async () => {
+  const { id, path } = await addVideo();
+  expect((await server.editor.get('/editor/overview')).body.storedBytes).toBeGreaterThan(0);
   await server.editor.post(`/editor/videos/${id}/withdraw`, { deleteMedia: true });
   expect((await server.editor.get('/editor/overview')).body.storedBytes).toBe(0);
   expect(
     (await server.editor.call('PATCH', `/editor/videos/${id}`, { publishAt: new Date().toISOString() }))
       .status,
   ).toBe(409);
-  await steps.add(await uploadForm(at('Bee dances.avi'), CAPTIONS.english));
+  await steps.add(await uploadForm(path, CAPTIONS.english));
   expect(await codecsServed(id)).toEqual(['h264', 'aac']);
 });
 

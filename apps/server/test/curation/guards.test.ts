@@ -1,4 +1,4 @@
-import { readdirSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { Server as ProxyServer } from 'proxy-chain';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
@@ -11,6 +11,11 @@ import { startStandInPlatform, status } from './standInPlatform';
 /** `inside` is a second mock, standing for a service on the operator's private network. */
 let platform, inside, server, steps;
 const addUrl = (url: string) => steps.add({ url, categoryId: 'science' });
+const serveFeed = (path: string, items: string) =>
+  platform.serve(
+    path,
+    `<?xml version="1.0"?><rss version="2.0"><channel><title>Feed</title>${items}</channel></rss>`,
+  );
 
 beforeAll(async () => {
   [platform, inside] = await Promise.all([startStandInPlatform(), startStandInPlatform()]);
@@ -57,7 +62,9 @@ test("a video's media cannot come from a private address", async () => {
 
 test("an RSS feed's items are judged, and their addresses get the same guards", async () => {
   const video = platform.serve('/files/talk.mp4', (response) =>
-    response.writeHead(200, { 'content-type': 'video/mp4' }).end(platform.answers.get('/picture/pointing')),
+    response
+      .writeHead(200, { 'content-type': 'video/mp4' })
+      .end(readFileSync(join(platform.folder, 'pattern.mp4'))),
   );
   const items = Object.entries({
     good: video,
@@ -67,10 +74,7 @@ test("an RSS feed's items are judged, and their addresses get the same guards", 
   })
     .map(([title, url]) => `<item><title>${title}</title><enclosure url="${url}"/></item>`)
     .join('');
-  const url = platform.serve(
-    '/feed.xml',
-    `<?xml version="1.0"?><rss version="2.0"><channel><title>Feed</title>${items}</channel></rss>`,
-  );
+  const url = serveFeed('/feed.xml', items);
   await server.editor.post('/editor/sources', { url, name: 'Feed', categoryId: 'ideas' });
   await steps.scan();
   expect(await steps.reasons('waiting')).toEqual({ good: expect.stringContaining('no English captions') });
@@ -106,7 +110,8 @@ test("an allowed host is reached by name, and through the operator's proxy when 
   const { settings } = server.context;
   const named = platform.host.replace('127.0.0.1', 'localhost');
   const byName = new Platform({ ...settings, ALLOWED_PRIVATE_HOSTS: [named] });
-  expect((await byName.list(`http://${named}/feed.xml`)).title).toBe('Feed');
+  serveFeed('/named.xml', '');
+  expect((await byName.list(`http://${named}/named.xml`)).title).toBe('Feed');
 
   const proxied = new Platform({ ...settings, PLATFORM_PROXY: `http://127.0.0.1:${upstream.port}` });
   expect((await proxied.describe(await platform.upload('proxied'))).info.id).toBe('proxied');
@@ -117,5 +122,7 @@ test("an allowed host is reached by name, and through the operator's proxy when 
 test("a video is published without the platform's Chinese or word times when those cannot be had", async () => {
   const url = await platform.upload('extras', { captions: { en: CAPTIONS.english, zh: '<html></html>' } });
   platform.serve('/captions/extras/en-orig', status(429));
-  expect((await addUrl(url)).status).toBe('published');
+  const added = await addUrl(url);
+  onTestFinished(() => server.editor.post(`/editor/videos/${added.id}/withdraw`, { deleteMedia: true }));
+  expect(added.status).toBe('published');
 });
