@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import sharp from 'sharp';
 import { localDate } from '../packages/core/src/calendar';
 import { giveBook } from './support/book';
 import { giveActivity, openTab, shown } from './support/device';
@@ -70,6 +71,41 @@ test('P4: the gap question plays its own sentence, stops by position, and costs 
     (await learner.post('/activity/sync', { changes: [], digest: '' })).body.records ?? [];
   await expect.poll(async () => (await activity()).map(({ key }) => key.split(':')[0])).toEqual(['active']);
 });
+
+/** The greatest step in brightness between neighbouring pixels, above the picture's tags. Letters need edges. */
+async function sharpestEdge(page: Page) {
+  const { x, y, width, height } = (await page.locator('video').boundingBox())!;
+  const clip = { x: x + 12, y: y + 12, width: width - 24, height: height / 2 };
+  const { data, info } = await sharp(await page.screenshot({ clip }))
+    .greyscale()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return data.reduce(
+    (most, value, at) => (at % info.width ? Math.max(most, Math.abs(value - data[at - 1])) : most),
+    0,
+  );
+}
+
+for (const [stage, kind] of [
+  [2, 'gap'],
+  [3, 'dictation'],
+] as const) {
+  test(`the picture of a ${kind} question shows, too blurred to read, until it is answered`, async ({
+    page,
+    startAs,
+  }) => {
+    await reviewJar({ page, startAs }, stage);
+    await expect(shown(page, 'Clears when you answer')).toBeVisible();
+    expect(await sharpestEdge(page)).toBeGreaterThan(1);
+    expect(await sharpestEdge(page)).toBeLessThan(12);
+
+    await press(page, 'Don’t know');
+    await expect.poll(() => sharpestEdge(page)).toBeGreaterThan(100);
+    await press(page, 'Undo last answer');
+    await expect(shown(page, 'Clears when you answer')).toBeVisible();
+    expect(await sharpestEdge(page)).toBeLessThan(12);
+  });
+}
 
 test('a new word is asked for its meaning among four, though the book has no other', async ({
   page,

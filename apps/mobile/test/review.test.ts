@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { fire, launchAs, openTab, press, screen, settle } from './support/app';
 import { DUE_WORD } from './support/fixtures';
 import { players } from './support/player';
@@ -28,11 +29,30 @@ async function openGapQuestion() {
 test('P4: a clip that lands early and stalls still plays to the end of its sentence', async () => {
   const player = await openGapQuestion();
   expect(player.currentTime).toBeCloseTo(12.2, 1);
-  await settle(() => player.report(11), 10_000);
+  await settle(() => player.report(11), 0);
+  await settle(() => player.report(11.1), 10_000);
   await settle(() => player.report(13.9));
   expect(player.playing).toBe(true);
   await settle(() => player.report(14.2));
   expect(player.playing).toBe(false);
+});
+
+test('a clip is loading until its position moves, and one that never moves is asked in text', async () => {
+  const player = await openGapQuestion();
+  await settle(() => player.report(player.currentTime), 0);
+  await settle(() => player.report(player.currentTime), 0);
+  expect(screen.getByText('Loading the clip…')).toBeOnTheScreen();
+  await settle(() => undefined, 6000);
+  expect(screen.getByText(EXAMPLE.zh)).toBeOnTheScreen();
+});
+
+test('where the blur filter does nothing, another veil lies over the picture until the answer', async () => {
+  if (Platform.OS === 'android') jest.spyOn(Platform, 'Version', 'get').mockReturnValue(30);
+  await openGapQuestion();
+  const veil = () => screen.queryByTestId('clip-veil');
+  expect(veil()).toBeOnTheScreen();
+  await press('Don’t know');
+  expect(veil()).toBeNull();
 });
 
 test('a replay is not cut short by a report from before its seek', async () => {

@@ -14,8 +14,9 @@ export class ClipPlayer {
   readonly player: VideoPlayer;
   readonly status = createStore<ClipStatus>(() => 'loading');
   private readonly subscriptions: { remove(): void }[];
-  /** Until a seek lands, the player still reports the end of the last run. */
-  private isInsideClip = false;
+  private hasStarted = false;
+  /** Unset until a seek lands, as the player still reports the end of the last run. */
+  private firstPositionMs?: number;
 
   constructor(
     uri: string,
@@ -25,7 +26,7 @@ export class ClipPlayer {
     this.subscriptions = [
       this.player.addListener('statusChange', ({ status }) => {
         if (status === 'error') this.status.setState('failed');
-        if (status === 'readyToPlay' && this.status.getState() === 'loading') this.play();
+        if (status === 'readyToPlay' && !this.hasStarted) this.play();
       }),
       this.player.addListener('timeUpdate', ({ currentTime }) => this.onTime(currentTime * 1000)),
       this.player.addListener('playToEnd', () => this.stop()),
@@ -33,8 +34,9 @@ export class ClipPlayer {
   }
 
   play(): void {
-    this.isInsideClip = false;
-    this.status.setState('playing');
+    if (this.hasStarted) this.status.setState('playing');
+    this.hasStarted = true;
+    this.firstPositionMs = undefined;
     this.player.currentTime = Math.max(0, this.clip.startMs - MARGIN_MS) / 1000;
     this.player.timeUpdateEventInterval = TICK_SECONDS;
     this.player.play();
@@ -54,7 +56,11 @@ export class ClipPlayer {
 
   /** Stops by the reported position: a timer would cut the sentence short after a stall or an early landing. */
   private onTime(positionMs: number): void {
-    if (positionMs < this.clip.endMs) this.isInsideClip = true;
-    else if (this.isInsideClip && positionMs >= this.clip.endMs + MARGIN_MS) this.stop();
+    if (positionMs < this.clip.endMs) this.firstPositionMs ??= positionMs;
+    if (this.firstPositionMs === undefined) return;
+    if (positionMs >= this.clip.endMs + MARGIN_MS) this.stop();
+    // A player is ready once it has the video's start. The clip has loaded only when the position moves.
+    else if (this.status.getState() === 'loading' && positionMs > this.firstPositionMs)
+      this.status.setState('playing');
   }
 }

@@ -1,19 +1,36 @@
 import type { Clip } from '@english-podcast/core/words/clip';
-import { VideoView } from 'expo-video';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useClip } from '../../hooks/useClip';
 import { colors, radius, space } from '../../lib/theme';
 import { stopSound } from '../../services/sound';
-import { Icon } from '../ui/Icon';
+import { Icon, type IconName } from '../ui/Icon';
 import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { ClipPicture } from './ClipPicture';
 
 /** Leaves a small phone room for the sentence and its answers. */
 const MAX_SHARE_OF_SCREEN = 0.23;
 
-export function ClipView({ clip, onUnavailable }: { clip: Clip; onUnavailable(): void }) {
+function Tag({ icon, label }: { icon: IconName; label: string }) {
+  return (
+    <View style={styles.tag}>
+      <Icon name={icon} size={16} color={colors.inverse} />
+      <Text variant="label" color={colors.inverse}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+interface Props {
+  clip: Clip;
+  isVeiled: boolean;
+  onUnavailable(): void;
+}
+
+export function ClipView({ clip, isVeiled, onUnavailable }: Props) {
   const { t } = useTranslation();
   const { clipPlayer, status } = useClip(clip, onUnavailable);
   const maxHeight = useWindowDimensions().height * MAX_SHARE_OF_SCREEN;
@@ -23,23 +40,18 @@ export function ClipView({ clip, onUnavailable }: { clip: Clip; onUnavailable():
   };
   return (
     <View style={[styles.stage, { maxHeight }]}>
-      {clipPlayer && (
-        <VideoView player={clipPlayer.player} nativeControls={false} playsInline style={styles.video} />
-      )}
+      {clipPlayer && <ClipPicture player={clipPlayer.player} isVeiled={isVeiled} height={maxHeight} />}
       {status === 'loading' ? (
-        <View role="img" aria-label={t('common.loading')} style={[styles.cover, styles.loading]}>
+        <View style={[styles.cover, styles.loading]}>
           <Spinner color={colors.inverse} />
+          <Text variant="label" color={colors.inverse}>
+            {t('review.loadingClip')}
+          </Text>
         </View>
       ) : (
-        <Touchable aria-label={t('review.replayClip')} onPress={replay} style={[styles.cover, styles.corner]}>
-          {status === 'stopped' && (
-            <View style={styles.replay}>
-              <Icon name="refresh" size={16} color={colors.inverse} />
-              <Text variant="label" color={colors.inverse}>
-                {t('review.replayClip')}
-              </Text>
-            </View>
-          )}
+        <Touchable aria-label={t('review.replayClip')} onPress={replay} style={[styles.cover, styles.tags]}>
+          {status === 'stopped' && <Tag icon="refresh" label={t('review.replayClip')} />}
+          {isVeiled && <Tag icon="eye-off-outline" label={t('review.veiled')} />}
         </Touchable>
       )}
     </View>
@@ -54,11 +66,10 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     overflow: 'hidden',
   },
-  video: { width: '100%', height: '100%' },
   cover: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
-  loading: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.video },
-  corner: { alignItems: 'flex-end', justifyContent: 'flex-end', padding: space.sm },
-  replay: {
+  loading: { alignItems: 'center', justifyContent: 'center', gap: space.sm, backgroundColor: colors.video },
+  tags: { alignItems: 'flex-end', justifyContent: 'flex-end', gap: space.xs, padding: space.sm },
+  tag: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,

@@ -66,7 +66,7 @@ export function QuestionCard({
           {isRetry && <Pill tone="amber" icon="refresh" label={t('review.again')} />}
         </View>
       )}
-      {showsClip && <ClipView clip={clip} onUnavailable={() => setClipFailed(true)} />}
+      {showsClip && <ClipView clip={clip} isVeiled={!isChecked} onUnavailable={() => setClipFailed(true)} />}
       {clipFailed && (
         <Text variant="caption" color={colors.muted}>
           {t('review.clipUnavailable')}
