@@ -1,19 +1,25 @@
 import type { Random } from '../random';
 import { wordKey } from '../text/tokens';
+import type { Example } from '../wire/subtitles';
 import { says } from '../words/sentence';
-import { type Glossed, isChinese, partOfSpeech, sharesMeaning, shortMeaning } from './meaning';
+import { type Glossed, isChinese, meaningUnits, partOfSpeech, shortMeaning, termsOf } from './meaning';
 import spareGlosses from './spareWords.json';
+import { closeness, meaningDirection } from './vectors';
 
 export interface Candidate extends Glossed {
   phonetic?: string;
   forms?: readonly string[];
 }
 
+type Sentence = Pick<Example, 'en' | 'zh'>;
+
 export const DISTRACTOR_COUNT = 3;
 
 /** Looking at a sample keeps a card as quick in a book of 50,000 as in one of 50. */
 const SAMPLE_SIZE = 48;
 const SHARED_STEM = 5;
+/** Many unrelated words are closer than this too, but a question needs only three of some 200. */
+const MAX_CLOSENESS = 0.1;
 
 function traitsOf(candidate: Candidate) {
   const word = candidate.word.toLowerCase();
@@ -35,23 +41,33 @@ function sample(words: readonly Candidate[], random: Random): readonly Candidate
   return Array.from({ length: SAMPLE_SIZE }, () => words[Math.floor(random() * words.length)] ?? []).flat();
 }
 
-function spellings({ word, forms = [] }: Candidate): string[] {
-  return [word, ...forms].map(wordKey);
+function optionOf(candidate: Candidate) {
+  const { word, forms = [], phonetic = '' } = candidate;
+  return {
+    candidate,
+    label: shortMeaning(candidate),
+    units: meaningUnits(candidate),
+    spellings: [word, ...forms].map(wordKey),
+    stem: word.includes(' ') ? word : wordKey(word).slice(0, SHARED_STEM),
+    sound: phonetic.replace(/[ˈˌ'.\s]/g, ''),
+  };
 }
+type Option = ReturnType<typeof optionOf>;
 
-function sound({ phonetic = '' }: Candidate): string {
-  return phonetic.replace(/[ˈˌ'.\s]/g, '');
-}
-
-/** True of synonyms, of relatives such as decide and decision, and of words that sound the same. */
-function couldBeConfused(first: Candidate, second: Candidate): boolean {
-  const stem = ({ word }: Candidate) => wordKey(word).slice(0, SHARED_STEM);
+/** True of glosses that overlap, of relatives such as decide and decision, and of words that sound the same. */
+function couldBeConfused(first: Option, second: Option): boolean {
   return (
-    spellings(first).some((spelling) => spellings(second).includes(spelling)) ||
-    (!first.word.includes(' ') && stem(first) === stem(second)) ||
-    (sound(first) !== '' && sound(first) === sound(second)) ||
-    sharesMeaning(first, second)
+    first.label === second.label ||
+    first.units.some((unit) => second.units.includes(unit)) ||
+    first.spellings.some((spelling) => second.spellings.includes(spelling)) ||
+    first.stem === second.stem ||
+    (first.sound !== '' && first.sound === second.sound)
   );
+}
+
+/** The translation may render the answer in a sense that its gloss lacks, and that this word has. */
+function isInSentence({ word, gloss }: Candidate, { en, zh }: Sentence): boolean {
+  return says(en, word) || termsOf(gloss).some((term) => term.length > 1 && zh.includes(term));
 }
 
 /** Language and word class each outweigh all that follows them. */
@@ -68,13 +84,13 @@ function temptation(target: Traits, other: Traits): number {
 }
 
 /**
- * Up to three wrong answers, none of which could also be right or stands in `sentence`. There are fewer
- * only for a gloss so long that it overlaps nearly every word.
+ * Up to three wrong answers, none of which could also be right or stands in the sentence or its
+ * translation. There are fewer only for a gloss so long that it overlaps nearly every word.
  */
 export function pickDistractors(
   target: Candidate,
   book: readonly Candidate[],
-  { random, sentence = '' }: { random: Random; sentence?: string },
+  { random, sentence }: { random: Random; sentence?: Sentence },
 ): Candidate[] {
   const wanted = traitsOf(target);
   const scored = (bonus: number) => (traits: Traits) => ({
@@ -87,14 +103,14 @@ export function pickDistractors(
   ];
   ranked.sort((first, second) => second.score - first.score);
 
-  const picked: Candidate[] = [];
+  const direction = meaningDirection(target.gloss);
+  const options = [optionOf(target)];
   for (const { candidate } of ranked) {
-    if (picked.length === DISTRACTOR_COUNT) break;
-    const meaning = shortMeaning(candidate);
-    const clashes = (other: Candidate) =>
-      couldBeConfused(other, candidate) || shortMeaning(other) === meaning;
-    if (meaning === '' || [target, ...picked].some(clashes)) continue;
-    if (!says(sentence, candidate.word)) picked.push(candidate);
+    if (options.length > DISTRACTOR_COUNT) break;
+    if (closeness(direction, meaningDirection(candidate.gloss)) > MAX_CLOSENESS) continue;
+    const option = optionOf(candidate);
+    if (option.label === '' || options.some((other) => couldBeConfused(other, option))) continue;
+    if (!sentence || !isInSentence(candidate, sentence)) options.push(option);
   }
-  return picked;
+  return options.slice(1).map(({ candidate }) => candidate);
 }

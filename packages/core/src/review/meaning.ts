@@ -12,7 +12,10 @@ const MAX_SHOWN_LENGTH = 60;
 const PART_OF_SPEECH = /\b(n|v[ti]?|a|ad[jv]?|phr|prep|conj|pron|int(?:erj)?|num|art|det|aux|abbr)\./g;
 const SUBJECT_LABEL = /\[[^\]]*\]|【[^】]*】/g;
 const TERM = /(?:[（(][^）)]*[）)]|[^；;，,])+/g;
+const NOTE = /[（(][^）)]*[）)]/g;
 const HAN = /[㐀-鿿]/g;
+const HAN_RUN = /[㐀-鿿]+/g;
+const CLASS_ENDING = /(?:的|(?<=[㐀-鿿]{2})地)(?![㐀-鿿])/g;
 /** Grammar words, which glosses of unrelated words have in common. */
 const EMPTY_CHARACTERS = /[的地得了使某]/g;
 
@@ -47,14 +50,14 @@ export function isChinese(text: string): boolean {
   return text.search(HAN) >= 0;
 }
 
-function meaningUnits({ word, gloss }: Glossed): string[] {
+/** A gloss's Chinese terms, without notes, labels, or the 的 and 地 that only mark a word class. */
+export function termsOf(gloss: string): string[] {
+  return gloss.replace(SUBJECT_LABEL, '').replace(NOTE, '').replace(CLASS_ENDING, '').match(HAN_RUN) ?? [];
+}
+
+/** The characters, their families and the English words of all its senses. Synonyms tend to share one. */
+export function meaningUnits({ word, gloss }: Glossed): string[] {
   const text = gloss.replace(SUBJECT_LABEL, '').replace(PART_OF_SPEECH, ' ').replace(EMPTY_CHARACTERS, '');
   const english = text.toLowerCase().match(/[a-z]{3,}/g) ?? [];
   return [...(text.match(HAN) ?? []).flatMap(familiesOf), ...english, word.toLowerCase()];
-}
-
-/** Errs towards yes: one shared or kindred character is enough (巨大, 庞大), in any of the senses. */
-export function sharesMeaning(first: Glossed, second: Glossed): boolean {
-  const units = new Set(meaningUnits(first));
-  return meaningUnits(second).some((unit) => units.has(unit));
 }

@@ -40,6 +40,17 @@ test('no gap is cut in a sentence that lacks the word or holds little else', () 
   }
 });
 
+test('no gap is cut where the rest of the sentence or its translation shows the word', () => {
+  for (const example of [
+    { ...plain, en: 'I had to choose, and I chose red.' },
+    { ...plain, en: 'She chose what he had chosen.' },
+    { ...plain, zh: '她chose了红色的。' },
+  ]) {
+    const entry = entryOf('choose', { forms: ['chose', 'chosen'], examples: [example, plain] });
+    expect(ask(entry, 2)).toMatchObject({ kind: 'gap', example: plain });
+  }
+});
+
 test('a whole sentence saved as an entry is never spelt', () => {
   expect(ask(entryOf('it is no use crying over spilt milk'), 6).kind).toBe('word');
 });
