@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { restore } from '../../src/backup/restore';
 import { readSettings } from '../../src/settings';
 import { createClient } from '../support/client';
@@ -64,4 +64,13 @@ test('schema 1: the podcast, lesson, pattern and source are there', async () => 
   expect((await server.editor.get('/editor/sources')).body.items).toMatchObject([
     { id: 'ted', enabled: false },
   ]);
+});
+
+test('schema 2: a deleted account is still known to be deleted', async () => {
+  const userIds = ['ac80e47d-2e37-47c7-8889-f1456609dc2b'];
+  const { env, remove } = await createStorage();
+  await restore(readSettings(env), fileURLToPath(new URL('schema-2', import.meta.url)));
+  const restored = await startTestServer(env);
+  onTestFinished(() => restored.stop().then(remove));
+  expect((await restored.anonymous.post('/auth/deletions', { userIds })).body).toEqual({ deleted: userIds });
 });
