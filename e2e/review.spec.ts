@@ -72,7 +72,7 @@ test('P4: the gap question plays its own sentence, stops by position, and costs 
   await expect.poll(async () => (await activity()).map(({ key }) => key.split(':')[0])).toEqual(['active']);
 });
 
-/** The greatest step in brightness between neighbouring pixels, above the picture's tags. Letters need edges. */
+/** The greatest step in brightness between neighbouring pixels, above the Replay tag. Letters need edges. */
 async function sharpestEdge(page: Page) {
   const { x, y, width, height } = (await page.locator('video').boundingBox())!;
   const clip = { x: x + 12, y: y + 12, width: width - 24, height: height / 2 };
@@ -95,14 +95,14 @@ for (const [stage, kind] of [
     startAs,
   }) => {
     await reviewJar({ page, startAs }, stage);
-    await expect(shown(page, 'Clears when you answer')).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Replay' })).toBeVisible();
     expect(await sharpestEdge(page)).toBeGreaterThan(1);
     expect(await sharpestEdge(page)).toBeLessThan(12);
 
     await press(page, 'Don’t know');
     await expect.poll(() => sharpestEdge(page)).toBeGreaterThan(100);
     await press(page, 'Undo last answer');
-    await expect(shown(page, 'Clears when you answer')).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Replay' })).toBeVisible();
     expect(await sharpestEdge(page)).toBeLessThan(12);
   });
 }

@@ -41,7 +41,7 @@ test('a clip is loading until its position moves, and one that never moves is as
   const player = await openGapQuestion();
   await settle(() => player.report(player.currentTime), 0);
   await settle(() => player.report(player.currentTime), 0);
-  expect(screen.getByText('Loading the clip…')).toBeOnTheScreen();
+  expect(screen.getByText('Loading…')).toBeOnTheScreen();
   await settle(() => undefined, 6000);
   expect(screen.getByText(EXAMPLE.zh)).toBeOnTheScreen();
 });

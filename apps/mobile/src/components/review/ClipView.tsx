@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useClip } from '../../hooks/useClip';
 import { colors, radius, space } from '../../lib/theme';
 import { stopSound } from '../../services/sound';
-import { Icon, type IconName } from '../ui/Icon';
+import { Icon } from '../ui/Icon';
 import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -12,17 +12,6 @@ import { ClipPicture } from './ClipPicture';
 
 /** Leaves a small phone room for the sentence and its answers. */
 const MAX_SHARE_OF_SCREEN = 0.23;
-
-function Tag({ icon, label }: { icon: IconName; label: string }) {
-  return (
-    <View style={styles.tag}>
-      <Icon name={icon} size={16} color={colors.inverse} />
-      <Text variant="label" color={colors.inverse}>
-        {label}
-      </Text>
-    </View>
-  );
-}
 
 interface Props {
   clip: Clip;
@@ -45,13 +34,19 @@ export function ClipView({ clip, isVeiled, onUnavailable }: Props) {
         <View style={[styles.cover, styles.loading]}>
           <Spinner color={colors.inverse} />
           <Text variant="label" color={colors.inverse}>
-            {t('review.loadingClip')}
+            {t('common.loading')}
           </Text>
         </View>
       ) : (
-        <Touchable aria-label={t('review.replayClip')} onPress={replay} style={[styles.cover, styles.tags]}>
-          {status === 'stopped' && <Tag icon="refresh" label={t('review.replayClip')} />}
-          {isVeiled && <Tag icon="eye-off-outline" label={t('review.veiled')} />}
+        <Touchable aria-label={t('review.replayClip')} onPress={replay} style={[styles.cover, styles.corner]}>
+          {status === 'stopped' && (
+            <View style={styles.replay}>
+              <Icon name="refresh" size={16} color={colors.inverse} />
+              <Text variant="label" color={colors.inverse}>
+                {t('review.replayClip')}
+              </Text>
+            </View>
+          )}
         </Touchable>
       )}
     </View>
@@ -67,9 +62,15 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   cover: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
-  loading: { alignItems: 'center', justifyContent: 'center', gap: space.sm, backgroundColor: colors.video },
-  tags: { alignItems: 'flex-end', justifyContent: 'flex-end', gap: space.xs, padding: space.sm },
-  tag: {
+  loading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    backgroundColor: colors.video,
+  },
+  corner: { alignItems: 'flex-end', justifyContent: 'flex-end', padding: space.sm },
+  replay: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,

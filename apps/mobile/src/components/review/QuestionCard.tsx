@@ -67,6 +67,11 @@ export function QuestionCard({
         </View>
       )}
       {showsClip && <ClipView clip={clip} isVeiled={!isChecked} onUnavailable={() => setClipFailed(true)} />}
+      {showsClip && !isChecked && (
+        <Text variant="caption" color={colors.muted}>
+          {t('review.veiled')}
+        </Text>
+      )}
       {clipFailed && (
         <Text variant="caption" color={colors.muted}>
           {t('review.clipUnavailable')}
