@@ -10,9 +10,9 @@ import { useToday } from './useToday';
 /** The learner's figures. One is undefined while a zero could only mean that this device has yet to sync. */
 export function useAchievements() {
   const today = useToday();
-  const records = useAsLastSeen(useActivity((activity) => activity.records));
+  const records = useAsLastSeen(useActivity, (activity) => activity.records);
   const hasSynced = useVocabulary((vocabulary) => vocabulary.hasSynced);
-  const counts = useAsLastSeen(useBookCounts());
+  const counts = useBookCounts();
 
   return useMemo(() => {
     const streak = streakOf(records, today);

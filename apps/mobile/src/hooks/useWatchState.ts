@@ -2,9 +2,11 @@ import { recordsOfKind, valueOf } from '@english-podcast/core/activity/records';
 import type { VideoItem } from '@english-podcast/core/wire/catalog';
 import { useShallow } from 'zustand/react/shallow';
 import { useActivity } from '../stores/activity';
+import { useAsLastSeen } from './useAsLastSeen';
 
 export function useWatchState({ id, durationSec }: VideoItem) {
-  return useActivity(
+  return useAsLastSeen(
+    useActivity,
     useShallow(({ records }) => {
       const { positionMs = 0, finished = false } = valueOf(records, 'progress', id) ?? {};
       const durationMs = durationSec * 1000;

@@ -2,7 +2,6 @@ import type { VocabEntry } from '@english-podcast/core/vocabulary/entry';
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAsLastSeen } from '../../hooks/useAsLastSeen';
 import { useBookCounts, useDayTime } from '../../hooks/useBook';
 import { useBookView } from '../../hooks/useBookView';
 import { Button } from '../ui/Button';
@@ -22,7 +21,7 @@ export function BookContents({ words, onOpen, onAdd }: Props) {
   const navigation = useNavigation();
   const now = useDayTime();
   const due = useBookCounts()?.due ?? 0;
-  const view = useBookView(useAsLastSeen(words), now);
+  const view = useBookView(words, now);
   const { entries, query, order, filter } = view;
   const isSearching = useDeferredValue(query !== '');
   return (
