@@ -1,7 +1,7 @@
 import { type BatchMode, progressOf } from '@english-podcast/core/review/batch';
 import type { BookActions } from '@english-podcast/core/vocabulary/actions';
 import type { Book } from '@english-podcast/core/vocabulary/book';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollView } from 'react-native';
 import { useBookCounts } from '../../hooks/useBook';
@@ -36,6 +36,7 @@ export function ReviewRun({ book, actions, firstMode }: Props) {
   );
   const { reply, setReply, verdict } = useReply(question, serial);
   const [isQuiet, setQuiet] = useState(false);
+  const toggleSound = useCallback(() => setQuiet((wasQuiet) => !wasQuiet), []);
   const { relativeDay } = useDayWords();
   const isOnline = useIsOnline();
   const due = useBookCounts()?.due ?? 0;
@@ -85,7 +86,10 @@ export function ReviewRun({ book, actions, firstMode }: Props) {
   const { done, total, share } = progressOf(batch);
   const progress = t('review.progress', { done, total });
   const after = last?.answer?.after;
-  const outcome = after && t('review.returns', { stage: after.stage, when: relativeDay(after.dueAt) });
+  const outcome =
+    isRight === undefined
+      ? undefined
+      : after && t('review.returns', { stage: after.stage, when: relativeDay(after.dueAt) });
   const submit = verdict === undefined ? undefined : () => check(verdict);
   return (
     <Screen
@@ -97,7 +101,7 @@ export function ReviewRun({ book, actions, firstMode }: Props) {
           <IconButton
             icon={isQuiet ? 'volume-mute' : 'volume-medium-outline'}
             label={t(isQuiet ? 'review.soundOn' : 'review.soundOff')}
-            onPress={() => setQuiet(!isQuiet)}
+            onPress={toggleSound}
           />
           {undoButton}
         </>

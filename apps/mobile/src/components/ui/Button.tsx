@@ -5,17 +5,17 @@ import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-const VARIANTS = {
-  filled: { fill: colors.primary, border: colors.primary, text: colors.inverse },
-  success: { fill: colors.success, border: colors.success, text: colors.inverse },
-  destructive: { fill: colors.danger, border: colors.danger, text: colors.inverse },
-  outline: { fill: colors.card, border: colors.primarySoft, text: colors.primary },
-  text: { fill: colors.clear, border: colors.clear, text: colors.primary },
-} as const;
+const looks = StyleSheet.create({
+  filled: { backgroundColor: colors.primary, borderColor: colors.primary },
+  success: { backgroundColor: colors.success, borderColor: colors.success },
+  destructive: { backgroundColor: colors.danger, borderColor: colors.danger },
+  outline: { backgroundColor: colors.card, borderColor: colors.primarySoft },
+  text: { backgroundColor: colors.clear, borderColor: colors.clear },
+});
 
 interface Props extends Omit<TouchableProps, 'children'> {
   label: string;
-  variant?: keyof typeof VARIANTS;
+  variant?: keyof typeof looks;
   icon?: IconName;
   isBusy?: boolean;
   compact?: boolean;
@@ -31,14 +31,13 @@ export function Button({
   style,
   ...rest
 }: Props) {
-  const { fill, border, text } = VARIANTS[variant];
+  const text = variant === 'outline' || variant === 'text' ? colors.primary : colors.inverse;
   const isOff = Boolean(disabled || isBusy);
-  const look = { backgroundColor: fill, borderColor: border };
   return (
     <Touchable
       {...rest}
       disabled={isOff}
-      style={[styles.button, look, compact && styles.compact, isOff && styles.off, style]}
+      style={[styles.button, looks[variant], compact && styles.compact, isOff && styles.off, style]}
     >
       {isBusy ? <Spinner color={text} /> : icon && <Icon name={icon} color={text} />}
       <Text variant={compact ? 'label' : 'strong'} color={text} centered style={styles.label}>

@@ -4,13 +4,8 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const LOOKS = {
-  idle: { fill: colors.card, border: colors.border, text: colors.text },
-  selected: { fill: colors.primaryTint, border: colors.primary, text: colors.primary },
-  right: { fill: tones.green.fill, border: colors.success, text: colors.success },
-  wrong: { fill: tones.red.fill, border: colors.danger, text: colors.danger },
-} as const;
-export type OptionState = keyof typeof LOOKS;
+const INKS = { idle: colors.text, selected: colors.primary, right: colors.success, wrong: colors.danger };
+export type OptionState = keyof typeof INKS;
 
 interface Props {
   label: string;
@@ -21,14 +16,14 @@ interface Props {
 
 /** One answer of a question: selected first, then shown as right or wrong. */
 export function Option({ label, state, onPress, disabled }: Props) {
-  const { fill, border, text } = LOOKS[state];
+  const text = INKS[state];
   return (
     <Touchable
       role="radio"
       aria-checked={state !== 'idle'}
       disabled={disabled}
       onPress={onPress}
-      style={[styles.option, { backgroundColor: fill, borderColor: border }]}
+      style={[styles.option, styles[state]]}
     >
       <Text color={text} centered style={styles.label}>
         {label}
@@ -49,5 +44,9 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     borderWidth: 2,
   },
+  idle: { backgroundColor: colors.card, borderColor: colors.border },
+  selected: { backgroundColor: colors.primaryTint, borderColor: INKS.selected },
+  right: { backgroundColor: tones.green.fill, borderColor: INKS.right },
+  wrong: { backgroundColor: tones.red.fill, borderColor: INKS.wrong },
   label: { flexShrink: 1, fontWeight: '500' },
 });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius } from '../../lib/theme';
 
@@ -9,7 +10,12 @@ interface Props {
   height?: number;
 }
 
-export function ProgressBar({ label, share, color = colors.primary, height = 8 }: Props) {
+export const ProgressBar = memo(function ProgressBar({
+  label,
+  share,
+  color = colors.primary,
+  height = 8,
+}: Props) {
   const percent = Math.round(Math.min(1, Math.max(0, share)) * 100);
   return (
     <View
@@ -23,7 +29,7 @@ export function ProgressBar({ label, share, color = colors.primary, height = 8 }
       <View style={{ width: `${percent}%`, height, backgroundColor: color, borderRadius: radius.pill }} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   track: { backgroundColor: colors.border, borderRadius: radius.pill, overflow: 'hidden' },
