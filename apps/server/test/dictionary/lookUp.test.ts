@@ -51,6 +51,10 @@ test.each(
     blockchain: '区块链',
     colour: '颜色',
     serendipity: '运气',
+    tanker: '油轮',
+    calculator: '计算器',
+    mitigate: '减轻',
+    salad: '沙拉',
   }),
 )('the first sense of %j holds %j', (word, meaning) => {
   expect(lookUp(word).senses[0].zh).toContain(meaning);
