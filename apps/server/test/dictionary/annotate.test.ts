@@ -43,6 +43,8 @@ test.each([
   ['That is amazing.', 'amazing', 'amazing'],
   ['We open at 9 am.', 'am', 'a.m.'],
   ["I won't go.", "won't", 'will'],
+  ['He sure does.', 'does', 'do'],
+  ['The monies were paid.', 'monies', 'money'],
 ])('in %j, %j has the lemma %j', (line, text, lemma) => {
   expect(tokenOf(line, text).lemma).toBe(lemma);
 });

@@ -41,6 +41,8 @@ test.each([
   ['They are lying in the sun.', 'lying', '躺'],
   ['The answer lies in the soil.', 'lies', '在于'],
   ['Be pragmatic.', 'pragmatic', '务实'],
+  ['I lost my glasses.', 'glasses', '眼镜'],
+  ['We had two glasses of wine.', 'glasses', '玻璃杯'],
 ])('in %j, %j is shown as %j', (line, text, meaning) => {
   const { lemma, sense = 0 } = tokenOf(line, text);
   expect(entryOf(lemma).senses[sense].zh).toContain(meaning);

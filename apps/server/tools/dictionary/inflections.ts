@@ -28,6 +28,7 @@ const UNLISTED_FORMS: [string, Base][] = [
   ['better', { lemma: 'well', inflection: 'degree' }],
   ['best', { lemma: 'well', inflection: 'degree' }],
   ['sooner', { lemma: 'soon', inflection: 'degree' }],
+  ['monies', { lemma: 'money', inflection: 'plural' }],
   ['people', { lemma: 'person', inflection: 'plural' }],
 ];
 const ALSO_INFLECTED: Partial<Record<Inflection, string>> = { plural: 'num.', degree: 'adv.' };
@@ -48,6 +49,9 @@ const NEVER_INFLECTED = new Set(
     /\s+/,
   ),
 );
+
+/** Nouns whose plural, as in "leaves" and "does", is in speech a form of another word. */
+const NEVER_PLURAL = new Set(['leave', 'live', 'halve', 'shelve', 'doe', 'mony']);
 
 /** "A people" keeps its own entry, but "people" is otherwise the plural of "person". */
 const NEARLY_ALWAYS_INFLECTED = new Set(['people', 'united']);
@@ -76,7 +80,7 @@ function wordnetBases(form: string): Base[] {
 
 function link(drafts: Drafts, form: string, { lemma, inflection }: Base): void {
   if (NEVER_INFLECTED.has(form) || lemma.length < 2) return;
-  if (inflection === 'plural' && /^(leave|live|halve|shelve)$/.test(lemma)) return;
+  if (inflection === 'plural' && NEVER_PLURAL.has(lemma)) return;
   const draft = draftFor(drafts, form);
   if (!draft.bases.some((base) => base.lemma === lemma && base.inflection === inflection))
     draft.bases.push({ lemma, inflection });
