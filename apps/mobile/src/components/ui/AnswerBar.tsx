@@ -16,33 +16,40 @@ interface Props {
   onNext(): void;
 }
 
-/** The footer of a question: select, check, continue. */
+function Verdict({ isRight, note }: Pick<Props, 'isRight' | 'note'>) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.row}>
+      <View
+        role="alert"
+        style={[styles.verdict, { backgroundColor: isRight ? colors.success : colors.danger }]}
+      >
+        <Icon name={isRight ? 'checkmark' : 'close'} color={colors.inverse} />
+        <Text variant="strong" color={colors.inverse}>
+          {t(isRight ? 'common.correct' : 'common.wrong')}
+        </Text>
+      </View>
+      {note ? (
+        <Text variant="small" color={colors.muted} style={styles.note}>
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+/** The footer of a question: select, check, continue. One button does both, so it keeps the focus. */
 export function AnswerBar({ isRight, note, nextLabel, onCheck, onNext }: Props) {
   const { t } = useTranslation();
-  if (isRight === undefined)
-    return <Button label={t('common.check')} disabled={!onCheck} onPress={onCheck} />;
+  const isChecked = isRight !== undefined;
   return (
     <>
-      <View style={styles.row}>
-        <View
-          role="alert"
-          style={[styles.verdict, { backgroundColor: isRight ? colors.success : colors.danger }]}
-        >
-          <Icon name={isRight ? 'checkmark' : 'close'} color={colors.inverse} />
-          <Text variant="strong" color={colors.inverse}>
-            {t(isRight ? 'common.correct' : 'common.wrong')}
-          </Text>
-        </View>
-        {note ? (
-          <Text variant="small" color={colors.muted} style={styles.note}>
-            {note}
-          </Text>
-        ) : null}
-      </View>
+      {isChecked && <Verdict isRight={isRight} note={note} />}
       <Button
         variant={isRight ? 'success' : 'filled'}
-        label={nextLabel ?? t('common.continue')}
-        onPress={onNext}
+        label={isChecked ? (nextLabel ?? t('common.continue')) : t('common.check')}
+        disabled={!isChecked && !onCheck}
+        onPress={isChecked ? onNext : onCheck}
       />
     </>
   );
