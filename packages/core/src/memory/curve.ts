@@ -1,5 +1,5 @@
 import { answersOf, type VocabEntry } from '../vocabulary/entry';
-import { INTERVAL_DAYS } from '../vocabulary/schedule';
+import { dueCutoff, INTERVAL_DAYS } from '../vocabulary/schedule';
 
 const DAY_MS = 86_400_000;
 
@@ -23,11 +23,14 @@ function placeOf({ stage, dueAt }: VocabEntry, now: number): number {
   return Math.min(Math.max(1 + (now - dueAt) / intervalMs(stage), 0), LATEST_PLACE);
 }
 
-/** How many words stand at each of `steps + 1` even places along the curve. */
+/** How many words stand at each of `steps + 1` even places along the curve. Only due words reach the due place. */
 export function countByPlace(live: readonly VocabEntry[], now: number, steps: number): number[] {
   const counts = new Array<number>(steps + 1).fill(0);
+  const dueStep = steps / LATEST_PLACE;
+  const cutoff = dueCutoff(now);
   for (const entry of live) {
-    const step = Math.round((placeOf(entry, now) / LATEST_PLACE) * steps);
+    const nearest = Math.round(placeOf(entry, now) * dueStep);
+    const step = entry.dueAt < cutoff ? Math.max(nearest, dueStep) : Math.min(nearest, dueStep - 1);
     counts[step] = (counts[step] ?? 0) + 1;
   }
   return counts;

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { countByPlace, fallsOf } from '../../src/memory/curve';
 import { countByStage, forecast, measureRecall, weekOfAnswers } from '../../src/memory/statistics';
+import { isDue } from '../../src/vocabulary/schedule';
 import { entryOf, SETTINGS } from '../review/arbitraries';
 import { DAY, Phone } from '../vocabulary/phone';
 
@@ -92,6 +93,20 @@ test('any history draws in order with today on its last fall, and every word is 
       expect(edges.at(-2) <= WEDNESDAY && WEDNESDAY <= edges.at(-1)).toBe(true);
       expect(countByPlace([entry], WEDNESDAY, 8).filter(Boolean)).toEqual([1]);
       expect(countByStage([entry])[entry.stage]).toBe(1);
+    }),
+    SETTINGS,
+  );
+});
+
+test('the curve shows as due exactly the words that a review would ask', () => {
+  const anySchedule = fc.record({
+    stage: fc.nat(6),
+    dueAt: fc.integer({ min: -72, max: 72 }).map((hours) => WEDNESDAY + (hours * DAY) / 24),
+  });
+  fc.assert(
+    fc.property(anySchedule, (schedule) => {
+      const step = countByPlace([entryOf('choose', schedule)], WEDNESDAY, 8).indexOf(1);
+      expect(step >= 4).toBe(isDue(schedule, WEDNESDAY));
     }),
     SETTINGS,
   );
