@@ -24,7 +24,8 @@ export async function openAs(page: Page, url: string, learner: { token: string; 
 
 export function storedKeys(page: Page) {
   return page.evaluate(async () => {
-    const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const done = <Result>(request: IDBRequest<Result>) =>
+      new Promise<Result>((resolve) => (request.onsuccess = () => resolve(request.result)));
     const database = await done(indexedDB.open('english-podcast'));
     const keys = await done(database.transaction('values').objectStore('values').getAllKeys());
     return [...keys, ...Object.keys(localStorage)];
