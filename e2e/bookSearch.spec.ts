@@ -8,6 +8,7 @@ import {
   swipeLeft,
   wordsOnServer,
 } from './support/book';
+import { throttle } from './support/throttle';
 
 const SEARCH = 'Search word, meaning or note';
 
@@ -56,4 +57,22 @@ test('a row that a search has given another word deletes and opens that word', a
   await expect.poll(() => wordsOnServer(learner)).toEqual(['able', 'camp']);
   await bookRow(page, 'camp').click();
   await expect(page.getByTestId('headword')).toHaveText('camp');
+});
+
+test('a slow phone scrolls to the last word, while the list grows under the finger', async ({
+  page,
+  startAs,
+}) => {
+  await startAs({ pro: true, prepare: (account) => giveBook(account, numberedWords(3300)) });
+  await openBook(page);
+  await expect(bookRow(page, 'word12').first()).toBeAttached();
+  await throttle(page);
+  await page.getByTestId('book-list').evaluate(async (list) => {
+    while (list.isConnected && list.scrollHeight < 3250 * 70) {
+      list.scrollTop = Math.max(list.scrollTop + 80, list.scrollHeight - 4000);
+      await new Promise(requestAnimationFrame);
+    }
+    list.scrollTop = list.scrollHeight;
+  });
+  await expect(bookRow(page, 'word3299')).toBeAttached();
 });

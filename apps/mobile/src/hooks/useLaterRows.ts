@@ -1,4 +1,5 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
+import { useAfterPaint } from './useAfterPaint';
 
 const ROWS_AT_FIRST = 200;
 const NOTHING_YET = { view: undefined, rows: [], showMore: undefined };
@@ -25,5 +26,5 @@ export function useLaterRows<Row>(all: readonly Row[], skipped: number, view: st
     }),
     [all, skipped, view, count],
   );
-  return useDeferredValue<LaterRows<Row>>(later, NOTHING_YET);
+  return useAfterPaint<LaterRows<Row>>(later, NOTHING_YET);
 }

@@ -1,7 +1,7 @@
 import type { VocabEntry } from '@english-podcast/core/vocabulary/entry';
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useBookCounts, useDayTime } from '../../hooks/useBook';
 import { useBookView } from '../../hooks/useBookView';
 import { Button } from '../ui/Button';
@@ -23,7 +23,7 @@ export function BookContents({ words, onOpen, onAdd }: Props) {
   const due = useBookCounts()?.due ?? 0;
   const view = useBookView(words, now);
   const { entries, query, order, filter } = view;
-  const isSearching = useDeferredValue(query !== '');
+  const isSearching = useAfterPaint(query !== '', false);
   return (
     <>
       <BookToolbar view={view} />
