@@ -11,7 +11,7 @@ import { buildQuestion, type Question } from '@english-podcast/core/review/quest
 import type { BookActions } from '@english-podcast/core/vocabulary/actions';
 import type { Book } from '@english-podcast/core/vocabulary/book';
 import type { Answer } from '@english-podcast/core/vocabulary/edits';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { feelVerdict } from '../services/haptics';
 import { completeActivity } from '../stores/achievements';
 
@@ -57,11 +57,11 @@ export function useReview(book: Book, actions: BookActions, firstMode: BatchMode
     });
   }
 
-  function undo() {
+  const undo = useCallback(() => {
     if (!last) return;
     actions.undoAnswer(last.answer);
-    setState({ ...last.step, serial: serial + 1, badges });
-  }
+    setState(({ serial, badges }) => ({ ...last.step, serial: serial + 1, badges }));
+  }, [actions, last]);
 
   return {
     ...state,

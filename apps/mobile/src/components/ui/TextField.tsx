@@ -15,7 +15,7 @@ interface Props extends TextInputProps {
 }
 
 export function TextField({ label, hideLabel, icon, error, style, onFocus, onBlur, ...rest }: Props) {
-  const [isFocused, setFocused] = useState(false);
+  const [isFocused, setFocused] = useState(Boolean(rest.autoFocus));
   const maxScale = useContext(TextScaleLimit);
   return (
     <View style={styles.field}>
